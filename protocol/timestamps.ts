@@ -1,0 +1,40 @@
+import {MINUTE_MS} from './durations';
+
+const DATE_LENGTH = 'YYYY-MM-DD'.length;
+const DATE_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
+
+function formatUtcOffset(utcOffsetMinutes: number): string {
+  const sign = utcOffsetMinutes < 0 ? '-' : '+';
+  const absoluteMinutes = Math.abs(utcOffsetMinutes);
+  const hours = String(Math.floor(absoluteMinutes / 60)).padStart(2, '0');
+  const minutes = String(absoluteMinutes % 60).padStart(2, '0');
+
+  return `${sign}${hours}:${minutes}`;
+}
+
+/** Formats an instant in whole seconds, such as `2027-01-09T07:30:00+01:00` for an offset of 60. */
+export function formatTimestamp(
+  epochMs: number,
+  utcOffsetMinutes: number,
+): string {
+  const localDateTime = new Date(epochMs + utcOffsetMinutes * MINUTE_MS)
+    .toISOString()
+    .slice(0, DATE_TIME_LENGTH);
+
+  return localDateTime + formatUtcOffset(utcOffsetMinutes);
+}
+
+/** Returns the phone's local date, `YYYY-MM-DD`, at a payload timestamp. */
+export function getLocalDate(timestamp: string): string {
+  return timestamp.slice(0, DATE_LENGTH);
+}
+
+/** Returns the minutes by which a payload timestamp's local time is ahead of UTC; 0 for `Z`. */
+export function getUtcOffsetMinutes(timestamp: string): number {
+  const localTimeAsUtcMs = Date.parse(
+    `${timestamp.slice(0, DATE_TIME_LENGTH)}Z`,
+  );
+  const wholeSecondsMs = new Date(timestamp).setUTCMilliseconds(0);
+
+  return (localTimeAsUtcMs - wholeSecondsMs) / MINUTE_MS;
+}

@@ -1,0 +1,151 @@
+import dayjs from 'dayjs';
+
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../protocol/durations';
+import {SLEEP_STAGES, type SleepSummary} from '../../../protocol/payload';
+import {
+  clipIntervals,
+  clusterIntervals,
+  getUnionDurationMs,
+  hasOverlap,
+  type Interval,
+} from '../time/intervals';
+import {formatLocalDate, formatLocalTimestamp} from '../time/localTime';
+import type {SleepSample} from './SleepSample';
+
+/** A shorter interruption does not end a night. */
+const CLUSTER_GAP_MS = 60 * MINUTE_MS;
+
+/** Sleep that ends after noon and is shorter than this is a nap. */
+const NAP_LIMIT_MS = 3 * HOUR_MS;
+
+interface Night extends Interval {
+  date: string;
+  asleepMs: number;
+}
+
+function roundToMinutes(durationMs: number): number {
+  return Math.round(durationMs / MINUTE_MS);
+}
+
+/** Real health stores contain samples without a duration and samples that last for days. */
+function hasValidDuration({startMs, endMs}: SleepSample): boolean {
+  return endMs > startMs && endMs - startMs <= DAY_MS;
+}
+
+function filterByStage(
+  samples: readonly SleepSample[],
+  stages: readonly SleepSample['stage'][],
+): SleepSample[] {
+  return samples.filter(sample => stages.includes(sample.stage));
+}
+
+/** Returns the time that `asleepIntervals` cover and `awakeIntervals` do not. */
+function getAsleepMs(
+  asleepIntervals: readonly Interval[],
+  awakeIntervals: readonly Interval[],
+): number {
+  return (
+    getUnionDurationMs([...asleepIntervals, ...awakeIntervals]) -
+    getUnionDurationMs(awakeIntervals)
+  );
+}
+
+function isNap(endMs: number, asleepMs: number): boolean {
+  return (
+    asleepMs < NAP_LIMIT_MS &&
+    dayjs(endMs).startOf('day').hour(12).isBefore(endMs)
+  );
+}
+
+/** Of the last date on which a night ends, returns the one with the most sleep; the later one wins a tie. */
+function findMainNight(samples: readonly SleepSample[]): Night | null {
+  const clusters = clusterIntervals(
+    filterByStage(samples, SLEEP_STAGES),
+    CLUSTER_GAP_MS,
+  );
+  const awakeSamples = filterByStage(samples, ['awake']);
+  let mainNight: Night | null = null;
+
+  for (const {startMs, endMs, intervals} of clusters.reverse()) {
+    const date = formatLocalDate(endMs);
+    if (mainNight && date !== mainNight.date) {
+      break;
+    }
+
+    const asleepMs = getAsleepMs(
+      intervals,
+      clipIntervals(awakeSamples, {startMs, endMs}),
+    );
+    if (asleepMs > (mainNight?.asleepMs ?? 0) && !isNap(endMs, asleepMs)) {
+      mainNight = {startMs, endMs, date, asleepMs};
+    }
+  }
+  return mainNight;
+}
+
+/**
+ * Gives each instant to the first of `SLEEP_STAGES` that covers it. Rounding the running total,
+ * and not each stage, makes the stages sum exactly to the rounded time asleep.
+ */
+function computeStageMinutes(
+  nightSamples: readonly SleepSample[],
+  awakeIntervals: readonly Interval[],
+): SleepSummary['stages'] {
+  const stageMinutes = {core: 0, deep: 0, rem: 0, unspecified: 0};
+  let previousTotalMinutes = 0;
+
+  for (const [index, stage] of SLEEP_STAGES.entries()) {
+    const countedSamples = filterByStage(
+      nightSamples,
+      SLEEP_STAGES.slice(0, index + 1),
+    );
+    const totalMinutes = roundToMinutes(
+      getAsleepMs(countedSamples, awakeIntervals),
+    );
+
+    stageMinutes[stage] = totalMinutes - previousTotalMinutes;
+    previousTotalMinutes = totalMinutes;
+  }
+  return stageMinutes;
+}
+
+/**
+ * Summarizes the most recent main night, with days in the phone's time zone.
+ * @param samples Sleep samples of all sources, in any order. They may overlap.
+ * @returns null if the samples hold no sleep other than naps.
+ */
+export function computeSleepSummary(
+  samples: readonly SleepSample[],
+): SleepSummary | null {
+  const validSamples = samples.filter(hasValidDuration);
+  const night = findMainNight(validSamples);
+  if (!night) {
+    return null;
+  }
+
+  const nightSamples = validSamples.filter(sample => hasOverlap(sample, night));
+  const awakeIntervals = clipIntervals(
+    filterByStage(nightSamples, ['awake']),
+    night,
+  );
+  const inBedIntervals = clusterIntervals(
+    filterByStage(validSamples, ['inBed']),
+    CLUSTER_GAP_MS,
+  )
+    .filter(cluster => hasOverlap(cluster, night))
+    .flatMap(cluster => cluster.intervals);
+  const bedtimeMs = Math.min(
+    night.startMs,
+    inBedIntervals[0]?.startMs ?? Infinity,
+  );
+
+  return {
+    nightDate: night.date,
+    asleepMinutes: roundToMinutes(night.asleepMs),
+    inBedMinutes: roundToMinutes(getUnionDurationMs(inBedIntervals)),
+    awakeMinutes: roundToMinutes(getUnionDurationMs(awakeIntervals)),
+    bedtime: formatLocalTimestamp(bedtimeMs),
+    wakeTime: formatLocalTimestamp(night.endMs),
+    stages: computeStageMinutes(nightSamples, awakeIntervals),
+  };
+}

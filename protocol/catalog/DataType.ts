@@ -57,12 +57,20 @@ export interface LatestCategoryType extends BaseDataType {
   categoryValues: CategoryValues;
 }
 
-interface ParameterlessType extends BaseDataType {
-  reader: 'ongoingState' | 'workout' | 'activityRings' | 'sleep';
+interface OtherSampleType extends BaseDataType {
+  reader: 'ongoingState' | 'workout' | 'sleep';
+}
+
+interface ActivityRingsType extends BaseDataType {
+  reader: 'activityRings';
 }
 
 export type QuantityType = DailyStatisticType | LatestQuantityType;
 
 /** A catalog entry. `reader` selects how the phone derives the value from HealthKit. */
 export type DataType =
-  QuantityType | DailyCategoryType | LatestCategoryType | ParameterlessType;
+  | QuantityType
+  | DailyCategoryType
+  | LatestCategoryType
+  | OtherSampleType
+  | ActivityRingsType;

@@ -1,0 +1,84 @@
+import type {DataType} from '../../../../protocol/catalog';
+import type {
+  ActivityRingsValue,
+  Ring,
+  SyncValue,
+} from '../../../../protocol/payload';
+import {isRingClosed} from '../../../../protocol/rings';
+import type {LocalDay} from '../../time/localTime';
+import type {ActivitySummary, GoalProgress} from '../HealthSource';
+import type {ReadContext, ReadPosition} from '../ReadContext';
+import {createNoDataReading, type TypeReading} from '../TypeReading';
+import {formatInterval, roundToDecimals} from './valueFields';
+
+/** Until the Watch has saved today's summary, an earlier one supplies the goals and the progress is 0. */
+function createRings(
+  summary: ActivitySummary,
+  today: LocalDay,
+): ActivityRingsValue['details'] {
+  const createRing = ({value, goal}: GoalProgress, unit: string): Ring => ({
+    // Rounding down keeps a ring at 499.6 of 500 open.
+    value:
+      summary.date === today.date ? Math.floor(roundToDecimals(value, 3)) : 0,
+    goal: summary.isPaused ? 0 : Math.round(goal),
+    unit,
+  });
+
+  return {
+    move:
+      summary.moveMode === 'moveTime'
+        ? createRing(summary.moveMinutes, 'min')
+        : createRing(summary.activeEnergyKcal, 'kcal'),
+    exercise: createRing(summary.exerciseMinutes, 'min'),
+    stand: createRing(summary.standHours, 'hr'),
+  };
+}
+
+function isSameProgress(
+  value: ActivityRingsValue,
+  previousValue: SyncValue | undefined,
+): boolean {
+  return (
+    previousValue?.type === 'activityRings' &&
+    previousValue.start === value.start &&
+    JSON.stringify(previousValue.details) === JSON.stringify(value.details)
+  );
+}
+
+/** Activity summaries have no anchor, so a change is found by comparison. Returns null if there is none. */
+export async function readActivityRings(
+  {healthSource, nowMs, today, recentDays}: ReadContext,
+  dataType: DataType,
+  {isFullRead, previousValue}: ReadPosition,
+): Promise<TypeReading | null> {
+  const [firstDay = today] = recentDays;
+  const summaries = await healthSource.queryActivitySummaries({
+    startDate: firstDay.date,
+    endDate: today.date,
+  });
+  if (summaries.length === 0) {
+    return createNoDataReading(dataType.typeId);
+  }
+
+  const latestSummary = summaries.reduce((latest, summary) =>
+    summary.date > latest.date ? summary : latest,
+  );
+  const details = createRings(latestSummary, today);
+  const value: ActivityRingsValue = {
+    type: 'activityRings',
+    value: Object.values(details).filter(isRingClosed).length,
+    unit: dataType.unit,
+    ...formatInterval({startMs: today.startMs, endMs: nowMs}),
+    details,
+  };
+
+  if (!isFullRead && isSameProgress(value, previousValue)) {
+    return null;
+  }
+  return {
+    typeId: dataType.typeId,
+    values: [value],
+    hasData: true,
+    anchor: null,
+  };
+}

@@ -1,7 +1,11 @@
 import dayjs from 'dayjs';
 
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../protocol/durations';
-import {SLEEP_STAGES, type SleepSummary} from '../../../protocol/payload';
+import {
+  SLEEP_STAGES,
+  type SleepStage,
+  type SleepSummary,
+} from '../../../protocol/payload';
 import {
   clipIntervals,
   clusterIntervals,
@@ -17,6 +21,14 @@ const CLUSTER_GAP_MS = 60 * MINUTE_MS;
 
 /** Sleep that ends after noon and is shorter than this is a nap. */
 const NAP_LIMIT_MS = 3 * HOUR_MS;
+
+/** Where sources disagree about an instant, the first of these stages wins. */
+const STAGES_BY_PRIORITY: readonly SleepStage[] = [
+  'deep',
+  'rem',
+  'core',
+  'unspecified',
+];
 
 interface Night extends Interval {
   date: string;
@@ -84,8 +96,8 @@ function findMainNight(samples: readonly SleepSample[]): Night | null {
 }
 
 /**
- * Gives each instant to the first of `SLEEP_STAGES` that covers it. Rounding the running total,
- * and not each stage, makes the stages sum exactly to the rounded time asleep.
+ * Each stage gets the time that it adds to the stages of higher priority. Rounding the running
+ * total, and not each stage, makes the stages sum exactly to the rounded time asleep.
  */
 function computeStageMinutes(
   nightSamples: readonly SleepSample[],
@@ -94,10 +106,10 @@ function computeStageMinutes(
   const stageMinutes = {core: 0, deep: 0, rem: 0, unspecified: 0};
   let previousTotalMinutes = 0;
 
-  for (const [index, stage] of SLEEP_STAGES.entries()) {
+  for (const [index, stage] of STAGES_BY_PRIORITY.entries()) {
     const countedSamples = filterByStage(
       nightSamples,
-      SLEEP_STAGES.slice(0, index + 1),
+      STAGES_BY_PRIORITY.slice(0, index + 1),
     );
     const totalMinutes = roundToMinutes(
       getAsleepMs(countedSamples, awakeIntervals),

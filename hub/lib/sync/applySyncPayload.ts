@@ -1,0 +1,98 @@
+import {MINUTE_MS} from '../../protocol/durations';
+import type {SyncPayload} from '../../protocol/payload';
+import {detectHeartRateEvents} from '../events/detectHeartRateEvents';
+import {getSilenceHours, type StateTransition} from '../events/detectSilence';
+import {detectSleepEvents} from '../events/detectSleepEvents';
+import {detectValueEvents} from '../events/detectValueEvents';
+import {detectWorkoutEvents} from '../events/detectWorkoutEvents';
+import {MAX_EVENT_AGE_MINUTES, type EventContext} from '../events/EventContext';
+import type {HubEvent} from '../events/HubEvent';
+import type {HubState} from '../state/HubState';
+import {getPhoneTime} from '../state/phoneTime';
+import {SyncError} from './SyncError';
+import {clearTypes, updateRecords} from './updateRecords';
+
+function assertNotOutdated({lastSync}: HubState, sentAt: string): void {
+  if (!lastSync) {
+    return;
+  }
+
+  // The hub's clock is the upper bound, or one request dated in the future would block all later ones.
+  const lastMs = Math.min(Date.parse(lastSync.sentAt), lastSync.receivedAtMs);
+  if (Date.parse(sentAt) < lastMs) {
+    throw new SyncError(
+      'outdated_request',
+      'sentAt is earlier than that of the last request',
+    );
+  }
+}
+
+function recordSync(
+  state: HubState,
+  sentAt: string,
+  nowMs: number,
+): {lastSync: HubState['lastSync']; events: HubEvent[]} {
+  // Batches and retries share one sentAt, and count as one sync.
+  if (state.lastSync?.sentAt === sentAt) {
+    return {lastSync: state.lastSync, events: []};
+  }
+
+  const hours = getSilenceHours(state, nowMs);
+  return {
+    lastSync: {sentAt, receivedAtMs: nowMs, reportedSilenceHours: 0},
+    events: hours > 0 ? [{kind: 'dataResumed', hours}] : [],
+  };
+}
+
+/**
+ * Returns the state after `payload` and the events that it causes, without changing its arguments.
+ * Applying the same payload again causes no event. Throws a `SyncError` for an outdated payload.
+ */
+export function applySyncPayload(
+  state: HubState,
+  payload: SyncPayload,
+  nowMs: number,
+  maxEventAgeMinutes = MAX_EVENT_AGE_MINUTES.default,
+): StateTransition {
+  assertNotOutdated(state, payload.sentAt);
+
+  const context: EventContext = {
+    state: clearTypes(state, payload.clearedTypes ?? []),
+    time: getPhoneTime(payload.sentAt, nowMs),
+    hubNowMs: nowMs,
+    maxEventAgeMs: maxEventAgeMinutes * MINUTE_MS,
+  };
+  const {records, history, currentRecords} = updateRecords(
+    context.state,
+    payload,
+    context.time.today,
+  );
+
+  const sync = recordSync(state, payload.sentAt, nowMs);
+  const sleep = detectSleepEvents(payload.sleep, context);
+  const heartRate = detectHeartRateEvents(
+    payload.values.findLast(value => value.type === 'heartRate'),
+    context,
+  );
+  const workouts = detectWorkoutEvents(
+    payload.values.filter(value => value.type === 'workout'),
+    context,
+  );
+  const values = detectValueEvents(currentRecords, context);
+
+  return {
+    state: {
+      formatVersion: state.formatVersion,
+      lastSync: sync.lastSync,
+      records,
+      history,
+      dailyPeaks: values.dailyPeaks,
+      heartRatePoints: heartRate.heartRatePoints,
+      workoutIntervals: workouts.workoutIntervals,
+      wakeUps: sleep.wakeUps,
+    },
+    events: [sync, sleep, heartRate, workouts, values].flatMap(
+      result => result.events,
+    ),
+  };
+}

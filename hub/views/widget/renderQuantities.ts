@@ -1,0 +1,26 @@
+import type {Quantity} from '../../lib/text/Localizer';
+import {createElement} from '../shared/elements';
+
+export function renderQuantities(quantities: readonly Quantity[]): HTMLElement {
+  return createElement(
+    'p',
+    'quantities',
+    ...quantities.flatMap(({amount, unit}) => [
+      createElement('strong', '', amount),
+      unit ? createElement('span', 'caption', unit) : null,
+    ]),
+  );
+}
+
+/** Renders a widget's one large number, with `caption` at the other end of the line. */
+export function renderSummary(
+  quantities: readonly Quantity[],
+  caption = '',
+): HTMLElement {
+  return createElement(
+    'div',
+    'summary',
+    renderQuantities(quantities),
+    createElement('p', 'caption', caption),
+  );
+}

@@ -1,0 +1,16 @@
+import {Alert} from 'react-native';
+import type {Dialogs} from '../lib/services/AppServices';
+
+export const nativeDialogs: Dialogs = {
+  confirmDestructiveAction: ({title, message, confirmLabel, cancelLabel}) =>
+    new Promise(resolve => {
+      Alert.alert(title, message, [
+        {text: cancelLabel, style: 'cancel', onPress: () => resolve(false)},
+        {
+          text: confirmLabel,
+          style: 'destructive',
+          onPress: () => resolve(true),
+        },
+      ]);
+    }),
+};

@@ -1,0 +1,62 @@
+import {defineConfig} from '@playwright/test';
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromiumPath(): string {
+  for (const command of CHROMIUM_COMMANDS) {
+    const executablePath = which.sync(command, {nothrow: true});
+    if (executablePath) {
+      return executablePath;
+    }
+  }
+  throw new Error(
+    `Browser tests need one of these on PATH: ${CHROMIUM_COMMANDS.join(', ')}`,
+  );
+}
+
+export default defineConfig({
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+
+  // With a cold cache, the first page waits for Vite to bundle the dependencies.
+  timeout: 120_000,
+  expect: {timeout: 30_000},
+
+  // Port 0 is any free port. Playwright copies the named group to process.env.PREVIEW_URL.
+  webServer: {
+    command: 'npm run -s dev -- --port 0 --no-watch',
+    wait: {stdout: /(?<preview_url>http:\/\/127\.0\.0\.1:\d+)/},
+    timeout: 120_000,
+  },
+
+  use: {
+    baseURL: process.env.PREVIEW_URL,
+    launchOptions: {executablePath: findChromiumPath()},
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+  },
+
+  projects: [
+    {
+      name: 'e2e',
+      testDir: 'test/e2e',
+      testMatch: '*.spec.ts',
+      outputDir: 'test-results/e2e',
+      // The tests share one stand-in hub.
+      workers: 1,
+      use: {
+        viewport: {width: 1440, height: 960},
+        screenshot: 'only-on-failure',
+      },
+    },
+    {
+      name: 'screenshots',
+      testDir: 'test/screenshots',
+      testMatch: '*.spec.ts',
+      outputDir: 'test-results/screenshots',
+      fullyParallel: true,
+      use: {viewport: {width: 393, height: 852}, deviceScaleFactor: 2},
+    },
+  ],
+});

@@ -7,9 +7,6 @@ import {filterOptions} from '../text/filterOptions';
 import type {Localizer} from '../text/Localizer';
 import {ANY_OPTION_ID, type ArgumentName} from './FlowArguments';
 
-/** Selects the plural form that names a unit without a number before it: "steps", "шагов". */
-export const GENERIC_UNIT_AMOUNT = 10;
-
 type OptionSearch = (
   query: string,
   localizer: Localizer,
@@ -20,9 +17,8 @@ function createMetricOption(
   metric: Metric,
   localizer: Localizer,
 ): AutocompleteOption {
-  const {labels} = localizer;
-  const category = labels.getCategoryName(metric.category);
-  const unit = labels.getUnitLabel(metric.unitLabelId, GENERIC_UNIT_AMOUNT);
+  const category = localizer.labels.getCategoryName(metric.category);
+  const unit = localizer.getUnitName(metric.unitLabelId);
   const title = metric.getTitle(localizer);
 
   // The name stays on the card, where it tells the unit of the threshold beside it.

@@ -1,3 +1,4 @@
+import type {UnitLabelId} from '../../protocol/catalog';
 import {
   createCatalogLabels,
   type CatalogLabels,
@@ -21,6 +22,9 @@ export interface ViewLocale {
   languageTag: string;
   direction: 'ltr' | 'rtl';
 }
+
+/** Selects the plural form that names a unit without a number before it, such as "steps". */
+const GENERIC_UNIT_AMOUNT = 10;
 
 const DATE_FORMAT_OPTIONS = {
   time: {timeStyle: 'short', hourCycle: 'h23'},
@@ -46,6 +50,10 @@ export class Localizer {
     this.locale = {languageTag, direction: getTextDirection(language)};
     this.translate = translate;
     this.ageFormat = new Intl.RelativeTimeFormat(languageTag, {style: 'short'});
+  }
+
+  getUnitName(unitLabelId: UnitLabelId | null): string {
+    return this.labels.getUnitLabel(unitLabelId, GENERIC_UNIT_AMOUNT);
   }
 
   formatNumber(value: number, maximumFractionDigits = 0): string {

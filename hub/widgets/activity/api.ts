@@ -1,0 +1,3 @@
+import {createWidgetApi} from '../../sdk/createWidgetApi';
+
+export = createWidgetApi('activity');

@@ -71,7 +71,7 @@ export function detectValueEvents(
   currentRecords: readonly HealthRecord[],
   {state, time, hubNowMs}: EventContext,
 ): {events: HubEvent[]; dailyPeaks: HubState['dailyPeaks']} {
-  const snapshot = new HealthSnapshot(state, hubNowMs);
+  const snapshot = new HealthSnapshot(state, time.nowMs);
   const todayPeaks = {...state.dailyPeaks[time.today]};
   const events: HubEvent[] = [];
 

@@ -28,7 +28,8 @@ const GENERIC_UNIT_AMOUNT = 10;
 
 const DATE_FORMAT_OPTIONS = {
   time: {timeStyle: 'short', hourCycle: 'h23'},
-  weekday: {weekday: 'short'},
+  shortWeekday: {weekday: 'short'},
+  narrowWeekday: {weekday: 'narrow'},
   dateTime: {dateStyle: 'medium', timeStyle: 'short', hourCycle: 'h23'},
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -76,6 +77,15 @@ export class Localizer {
     this.dateFormats.set(formatName, format);
 
     return format.format(getWallClockMs(timestamp));
+  }
+
+  /** Arabic has no short weekday names, and its full ones do not fit under a chart. */
+  formatWeekday(date: string): string {
+    const isArabic = this.locale.languageTag === 'ar';
+    return this.formatTimestamp(
+      `${date}T00:00:00Z`,
+      isArabic ? 'narrowWeekday' : 'shortWeekday',
+    );
   }
 
   formatAge(ageMs: number): string {

@@ -86,6 +86,6 @@ export interface WidgetBody {
 export interface WidgetModel extends WidgetBody {
   locale: ViewLocale;
   deviceName: string;
-  /** Null before the first sync. */
-  syncStatus: {text: string; isStale: boolean} | null;
+  /** Null before the first sync. `staleRemedy` is null while the last sync is recent. */
+  syncStatus: {text: string; staleRemedy: string | null} | null;
 }

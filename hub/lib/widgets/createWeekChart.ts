@@ -29,7 +29,7 @@ export function createWeekChart(
   return {
     style,
     days: history.map(({date, value}) => ({
-      weekday: localizer.formatTimestamp(`${date}T00:00:00Z`, 'weekday'),
+      weekday: localizer.formatWeekday(date),
       label: value === null ? '' : formatLabel(value),
       fraction: value === null ? null : getFraction(value),
     })),

@@ -38,10 +38,12 @@ function createSyncStatus({
   }
 
   const isStale = silenceMs >= STALE_AFTER_MS;
-  const textKey = isStale ? 'widgets.staleSync' : 'widgets.lastSync';
   const age = localizer.formatAge(silenceMs);
 
-  return {text: localizer.translate(textKey, {age}), isStale};
+  return {
+    text: localizer.translate('widgets.lastSync', {age}),
+    staleRemedy: isStale ? localizer.translate('widgets.staleRemedy') : null,
+  };
 }
 
 export function createWidgetModel(

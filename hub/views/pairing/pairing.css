@@ -16,6 +16,7 @@
     gap: 6px;
     padding: 4px 8px;
     text-align: center;
+    text-wrap: balance;
 
     h1 {
       font-size: 24px;

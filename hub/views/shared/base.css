@@ -37,6 +37,10 @@
   text-align: start;
 
   .homey-dark-mode & {
+    --surface: var(--homey-background-color, #252525);
+    --text: var(--homey-text-color, #ffffff);
+    --muted-text: var(--homey-text-color-light, #a9b0ba);
+    --separator: var(--homey-line-color, #33383c);
     --inset: #171717;
     --tint: #24384a;
     --accent-text: #5dbfff;

@@ -45,6 +45,10 @@
 
   .bars li:not(:last-child) .mark {
     opacity: 0.5;
+
+    .homey-dark-mode & {
+      opacity: 0.7;
+    }
   }
 
   .line {

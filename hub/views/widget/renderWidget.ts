@@ -71,10 +71,22 @@ function renderFooter({syncStatus}: WidgetModel): Child {
     return null;
   }
 
-  const icon = createIcon(syncStatus.isStale ? 'triangle-alert' : 'clock');
-  const footer = createElement('footer', 'row caption', icon, syncStatus.text);
-  footer.classList.toggle('stale', syncStatus.isStale);
-  return footer;
+  const {text, staleRemedy} = syncStatus;
+  if (staleRemedy === null) {
+    return createElement('footer', 'row caption', createIcon('clock'), text);
+  }
+
+  return createElement(
+    'footer',
+    'row stale',
+    createIcon('triangle-alert'),
+    createElement(
+      'div',
+      '',
+      createElement('strong', '', text),
+      createElement('p', '', staleRemedy),
+    ),
+  );
 }
 
 export function renderWidget(model: WidgetModel): HTMLElement {

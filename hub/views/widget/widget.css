@@ -67,6 +67,7 @@
     gap: 4px;
     padding: 8px 12px 12px;
     text-align: center;
+    text-wrap: balance;
 
     .tile {
       width: 48px;
@@ -84,17 +85,18 @@
     gap: 6px;
     font-size: 12px;
 
-    .icon {
+    .icon-clock {
       width: 14px;
       height: 14px;
     }
 
     &.stale {
-      gap: 8px;
-      padding: 8px 10px;
+      gap: 10px;
+      padding: 8px 12px;
       border-radius: 12px;
       background: var(--warning-fill);
       color: var(--warning-text);
+      font-size: 13px;
     }
   }
 }

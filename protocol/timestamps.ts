@@ -12,14 +12,17 @@ function formatUtcOffset(utcOffsetMinutes: number): string {
   return `${sign}${hours}:${minutes}`;
 }
 
-/** Formats an instant in whole seconds, such as `2027-01-09T07:30:00+01:00` for an offset of 60. */
+/**
+ * Formats an instant, such as `2027-01-09T07:30:00+01:00` for an offset of 60. Milliseconds appear
+ * unless they are 0; the hub needs them to order two requests of the same second.
+ */
 export function formatTimestamp(
   epochMs: number,
   utcOffsetMinutes: number,
 ): string {
   const localDateTime = new Date(epochMs + utcOffsetMinutes * MINUTE_MS)
     .toISOString()
-    .slice(0, DATE_TIME_LENGTH);
+    .replace(/(\.000)?Z$/, '');
 
   return localDateTime + formatUtcOffset(utcOffsetMinutes);
 }

@@ -1,0 +1,148 @@
+import fc from 'fast-check';
+
+import {computeExpectedValue, UNSPECIFIED} from './computeExpectedValue';
+import {Simulation, TYPE_IDS} from './Simulation';
+import {anySequence, STEPS} from './steps';
+
+const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 200);
+const SEED = Number(process.env.SEED ?? 1);
+const TIMEOUT_MS = 60_000 + SEQUENCE_COUNT * 500;
+
+/** An ordinary morning, and the evenings before daylight saving time starts and ends in Berlin. */
+const anyStart = fc.constantFrom(
+  '2027-01-09T06:00Z',
+  '2027-03-27T22:00Z',
+  '2026-10-24T21:00Z',
+);
+
+/** Returns the figure that `computeExpectedValue` returns; a workout is identified by its end. */
+function getHubValue({hub}, typeId) {
+  const record = hub.getSnapshot().getRecord(typeId);
+  return (
+    record && (typeId === 'workout' ? Date.parse(record.end) : record.value)
+  );
+}
+
+function expectHubEqualsHealthStore(simulation) {
+  expect(simulation.state.attempts[0].result).toBe('ok');
+
+  for (const typeId of TYPE_IDS) {
+    const expected =
+      typeId in simulation.state.selections
+        ? computeExpectedValue(simulation, typeId)
+        : null;
+
+    // Disconnect leaves the hub's data in place.
+    const mayRemain =
+      expected === null && simulation.orphanedTypeIds.has(typeId);
+    if (expected !== UNSPECIFIED && !mayRemain) {
+      expect({[typeId]: getHubValue(simulation, typeId)}).toEqual({
+        [typeId]: expected,
+      });
+    }
+  }
+}
+
+function expectEveryWorkoutDelivered({hub, expectedWorkouts}) {
+  const deliveredEndsMs = hub.acceptedPayloads
+    .flatMap(payload => payload.values)
+    .filter(value => value.type === 'workout')
+    .map(value => Date.parse(value.end));
+
+  expect(
+    [...expectedWorkouts].filter(
+      workout => !deliveredEndsMs.includes(workout.endMs),
+    ),
+  ).toEqual([]);
+}
+
+function isSameEvent(first, second) {
+  const isBefore = (start, end) => Date.parse(start) < Date.parse(end);
+
+  switch (first.triggerId) {
+    case 'sleep_ended':
+      return (
+        isBefore(first.event.summary.bedtime, second.event.summary.wakeTime) &&
+        isBefore(second.event.summary.bedtime, first.event.summary.wakeTime)
+      );
+    case 'workout_ended':
+      return (
+        isBefore(first.event.workout.start, second.event.workout.end) &&
+        isBefore(second.event.workout.start, first.event.workout.end)
+      );
+    case 'heart_rate_above_threshold':
+      return (
+        Date.parse(first.event.timestamp) === Date.parse(second.event.timestamp)
+      );
+    default:
+      return first.date === second.date;
+  }
+}
+
+function expectNoRepeatedFlow({hub: {firedFlows}}) {
+  const repeatedFlows = firedFlows.filter((flow, index) =>
+    firedFlows
+      .slice(0, index)
+      .some(
+        earlierFlow =>
+          earlierFlow.triggerId === flow.triggerId &&
+          isSameEvent(earlierFlow, flow),
+      ),
+  );
+
+  expect(repeatedFlows).toEqual([]);
+}
+
+function expectSyncUrlOnlyInKeychain({hub, services, state}) {
+  const texts = JSON.stringify([
+    state,
+    services.storage.exportItems(),
+    hub.services.loggedErrors,
+    console.warn.mock.calls.flat().map(String),
+  ]);
+
+  expect(texts).not.toContain(hub.token);
+}
+
+beforeEach(() => {
+  // Without redux-persist's timer, state reaches storage only where the app flushes it.
+  jest.useFakeTimers({
+    doNotFake: ['setImmediate', 'Date', 'nextTick', 'queueMicrotask'],
+  });
+  jest.spyOn(console, 'warn').mockImplementation();
+});
+
+afterEach(() => jest.useRealTimers());
+
+it(
+  `loses nothing and repeats nothing in ${SEQUENCE_COUNT} random sequences of changes and faults`,
+  async () => {
+    const property = fc.asyncProperty(
+      anyStart,
+      anySequence,
+      async (start, sequence) => {
+        jest.clearAllTimers();
+        console.warn.mockClear();
+        setTimeZone('Europe/Berlin');
+        const simulation = new Simulation(Date.parse(start));
+        await simulation.startSystem();
+
+        for (const [stepIndex, step] of sequence.entries()) {
+          await simulation.runStep(() =>
+            STEPS[step.kind].apply(simulation, step, stepIndex),
+          );
+        }
+        await simulation.runCleanFullSync();
+
+        expectHubEqualsHealthStore(simulation);
+        expectEveryWorkoutDelivered(simulation);
+        expectNoRepeatedFlow(simulation);
+        expect(simulation.leakedTypeIds).toEqual([]);
+        expectSyncUrlOnlyInKeychain(simulation);
+      },
+    );
+
+    await fc.assert(property, {numRuns: SEQUENCE_COUNT, seed: SEED});
+  },
+  TIMEOUT_MS,
+);

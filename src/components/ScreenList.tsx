@@ -1,0 +1,37 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import {useRef} from 'react';
+
+import {useBottomInset} from '../hooks/useBottomInset';
+
+const GUTTER_PT = 12;
+
+/** By default FlashList follows a row that moves, which scrolls the header away when rows are reordered. */
+const FIXED_SCROLL_POSITION = {disabled: true};
+
+function getRowKind(row: {kind: string}): string {
+  return row.kind;
+}
+
+/** A virtualized list that fills a screen. Views are recycled among rows of the same `kind`. */
+export function ScreenList<Row extends {kind: string}>(
+  props: FlashListProps<Row>,
+) {
+  const listRef = useRef<FlashListRef<Row>>(null);
+  const paddingBottom = useBottomInset();
+  useScrollToTop(listRef);
+
+  return (
+    <FlashList
+      ref={listRef}
+      contentContainerStyle={{paddingHorizontal: GUTTER_PT, paddingBottom}}
+      getItemType={getRowKind}
+      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import {View} from 'react-native';
+
+import {useLocale} from '../contexts/LocaleProvider';
+import {formatNumber} from '../lib/format/quantities';
+import {AppText} from './AppText';
+
+export function StepNumber({step}: {step: number}) {
+  const locale = useLocale();
+
+  return (
+    <View className="size-[38px] items-center justify-center rounded-full bg-tint">
+      <AppText variant="label" weight="semibold" color="link">
+        {formatNumber(locale, step)}
+      </AppText>
+    </View>
+  );
+}

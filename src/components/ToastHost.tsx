@@ -1,0 +1,68 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {AccessibilityInfo, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+
+import {useTheme} from '../contexts/ThemeProvider';
+import {FLOATING_SHADOW} from '../themes/palettes';
+import {AppText} from './AppText';
+import {StatusIcon, type StatusAppearance} from './StatusIcon';
+
+const TOP_GAP_PT = 4;
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
+
+function ToastMessage({
+  icon,
+  tone,
+  text1,
+  isVisible,
+}: StatusAppearance & ToastConfigParams<unknown>) {
+  // A dismissed toast stays mounted outside the screen, where VoiceOver would still find it.
+  return (
+    <View
+      accessible
+      role="alert"
+      aria-hidden={!isVisible}
+      className="max-w-[92%] flex-row items-center gap-2.5 rounded-[28px] border border-separator bg-surface py-1.5 pe-5 ps-1.5"
+      style={FLOATING_SHADOW}>
+      <StatusIcon icon={icon} tone={tone} />
+      <AppText variant="label" weight="medium" className="shrink">
+        {text1}
+      </AppText>
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  success: params => <ToastMessage {...params} icon={Check} tone="success" />,
+  offline: params => <ToastMessage {...params} icon={WifiOff} tone="warning" />,
+  failure: params => (
+    <ToastMessage {...params} icon={TriangleAlert} tone="danger" />
+  ),
+} satisfies ToastConfig;
+
+export function showToast(
+  type: keyof typeof TOAST_CONFIG,
+  message: string,
+): void {
+  Toast.show({type, text1: message});
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const {isMotionReduced} = useTheme();
+
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      topOffset={insets.top + TOP_GAP_PT}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
+    />
+  );
+}

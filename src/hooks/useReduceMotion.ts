@@ -1,0 +1,18 @@
+import {useEffect, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+
+/** Returns iOS's Reduce Motion setting; true until it is known. */
+export function useReduceMotion(): boolean {
+  const [isEnabled, setIsEnabled] = useState(true);
+
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsEnabled);
+    const subscription = AccessibilityInfo.addEventListener(
+      'reduceMotionChanged',
+      setIsEnabled,
+    );
+    return () => subscription.remove();
+  }, []);
+
+  return isEnabled;
+}

@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+
+import {AppText} from '../../../components/AppText';
+import {ListRow} from '../../../components/ListRow';
+import {RowGroup} from '../../../components/RowGroup';
+import {useLocale} from '../../../contexts/LocaleProvider';
+import {useToday} from '../../../contexts/TimeProvider';
+import {formatDayAndTime} from '../../../lib/format/dates';
+import {formatNumber} from '../../../lib/format/quantities';
+import type {SyncAttempt} from '../../../lib/sync/SyncAttempt';
+
+function FactRow({title, value}: {title: string; value: string}) {
+  return (
+    <ListRow
+      title={title}
+      trailing={<AppText color="muted">{value}</AppText>}
+    />
+  );
+}
+
+export function AttemptFacts({attempt}: {attempt: SyncAttempt}) {
+  const {t} = useTranslation();
+  const locale = useLocale();
+  const today = useToday();
+
+  return (
+    <RowGroup>
+      <FactRow
+        title={t('history:detail.time')}
+        value={formatDayAndTime(locale, attempt.startedAtMs, today)}
+      />
+      <FactRow
+        title={t('history:detail.trigger')}
+        value={t(`history:trigger.${attempt.trigger}`)}
+      />
+      <FactRow
+        title={t('history:detail.valueCount')}
+        value={formatNumber(locale, attempt.valueCount)}
+      />
+      {attempt.httpStatus !== null && (
+        <FactRow
+          title={t('history:detail.httpStatus')}
+          value={String(attempt.httpStatus)}
+        />
+      )}
+    </RowGroup>
+  );
+}

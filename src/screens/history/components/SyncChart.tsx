@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Caption} from '../../../components/Caption';
+import {Card} from '../../../components/Card';
+import {QuantityText} from '../../../components/QuantityText';
+import {useLocale} from '../../../contexts/LocaleProvider';
+import {useNowMs} from '../../../contexts/TimeProvider';
+import {formatHour} from '../../../lib/format/dates';
+import {formatNumber} from '../../../lib/format/quantities';
+import {countAttemptsByHour} from '../../../lib/history/countAttemptsByHour';
+import type {SyncAttempt} from '../../../lib/sync/SyncAttempt';
+import {CHART_SERIES, HourBar} from './HourBar';
+
+const HOURS_PER_LABEL = 6;
+
+export function SyncChart({attempts}: {attempts: readonly SyncAttempt[]}) {
+  const {t} = useTranslation();
+  const locale = useLocale();
+  const nowMs = useNowMs();
+  const {buckets, totals, peakCount} = countAttemptsByHour(attempts, nowMs);
+  const labeledBuckets = buckets.filter(
+    (_, index) => index % HOURS_PER_LABEL === 0,
+  );
+  const deliveredCount = {
+    amount: formatNumber(locale, totals.ok),
+    unit: t('history:chart.deliveredUnit', {count: totals.ok}),
+  };
+
+  return (
+    <Card
+      accessible
+      role="img"
+      aria-label={t('history:chart.description', totals)}
+      className="gap-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <QuantityText parts={[deliveredCount]} />
+        <Caption>{t('history:chart.period')}</Caption>
+      </View>
+      <View className="h-16 flex-row items-end gap-[3px]">
+        {buckets.map(bucket => (
+          <HourBar key={bucket.startMs} counts={bucket} peakCount={peakCount} />
+        ))}
+      </View>
+      <View className="flex-row">
+        {labeledBuckets.map(({startMs}, index) => (
+          <View
+            key={startMs}
+            className="flex-1 flex-row flex-wrap justify-between gap-x-1">
+            <AppText variant="micro" color="muted">
+              {formatHour(locale, startMs)}
+            </AppText>
+            {index === labeledBuckets.length - 1 && (
+              <AppText
+                variant="micro"
+                color="muted"
+                align="end"
+                className="grow">
+                {t('history:chart.now')}
+              </AppText>
+            )}
+          </View>
+        ))}
+      </View>
+      <View className="flex-row flex-wrap gap-x-4 border-t border-separator pt-2.5">
+        {CHART_SERIES.map(({result, fillClassName}) => (
+          <View key={result} className="flex-row items-center gap-1.5">
+            <View className={`size-2 rounded-full ${fillClassName}`} />
+            <Caption>{t(`history:result.${result}`)}</Caption>
+            <Caption color="content" weight="medium">
+              {formatNumber(locale, totals[result])}
+            </Caption>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,75 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {SLEEP_STAGE_COLORS} from '../../../../protocol/dataColors';
+import {SLEEP_STAGES, type SleepSummary} from '../../../../protocol/payload';
+import {useLocale} from '../../../contexts/LocaleProvider';
+import {useToday} from '../../../contexts/TimeProvider';
+import {formatTime} from '../../../lib/format/dates';
+import {describeValue} from '../../../lib/format/describeValue';
+import {joinPhrases} from '../../../lib/format/joinPhrases';
+import {
+  formatDuration,
+  joinQuantityParts,
+} from '../../../lib/format/quantities';
+import {LegendRow} from './LegendRow';
+import {SummaryCard} from './SummaryCard';
+
+export function SleepCard({sleep}: {sleep: SleepSummary}) {
+  const {t} = useTranslation();
+  const locale = useLocale();
+  const today = useToday();
+
+  const {title, quantity, caption: night} = describeValue(locale, sleep, today);
+  const isLastNight = sleep.nightDate === today;
+  const timeRange = [sleep.bedtime, sleep.wakeTime]
+    .map(timestamp => formatTime(locale, Date.parse(timestamp)))
+    .join(' – ');
+  const stages = SLEEP_STAGES.filter(stage => sleep.stages[stage] > 0);
+  const formatMinutes = (minutes: number) =>
+    joinQuantityParts(formatDuration(locale, minutes));
+
+  return (
+    <SummaryCard
+      category="sleep"
+      title={isLastNight ? night : title}
+      quantity={quantity}
+      caption={isLastNight ? timeRange : joinPhrases([night, timeRange])}>
+      <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
+        {stages.map(stage => (
+          <View
+            key={stage}
+            style={{
+              flexGrow: sleep.stages[stage],
+              backgroundColor: SLEEP_STAGE_COLORS[stage],
+            }}
+          />
+        ))}
+      </View>
+      <View>
+        {stages.map(stage => (
+          <LegendRow
+            key={stage}
+            color={SLEEP_STAGE_COLORS[stage]}
+            label={locale.labels.getSleepStageName(stage)}
+            value={formatMinutes(sleep.stages[stage])}
+          />
+        ))}
+        {sleep.awakeMinutes > 0 && (
+          <LegendRow
+            label={t('home:sleep.awake')}
+            value={formatMinutes(sleep.awakeMinutes)}
+          />
+        )}
+        <LegendRow
+          label={t('home:sleep.inBed')}
+          value={
+            sleep.inBedMinutes > 0
+              ? formatMinutes(sleep.inBedMinutes)
+              : t('home:sleep.notRecorded')
+          }
+        />
+      </View>
+    </SummaryCard>
+  );
+}

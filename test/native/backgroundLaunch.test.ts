@@ -16,7 +16,7 @@ import {createFakeServices} from '../fakes/createFakeServices';
 import {launchConnectedApp, SYNC_TOKEN, SYNC_URL} from '../support/testApp';
 import {createDeferred} from './support/createDeferred';
 
-jest.mock('../../src/App', () => ({App: jest.fn()}), {virtual: true});
+jest.mock('../../src/App', () => ({App: jest.fn()}));
 
 const SETUP_TIME_MS = Date.parse('2027-01-09T10:00:00+01:00');
 const LAUNCH_TIME_MS = Date.parse('2027-01-09T10:20:00+01:00');

@@ -25,9 +25,10 @@ export default defineConfig({
 
   // Port 0 is any free port. Playwright copies the named group to process.env.PREVIEW_URL.
   webServer: {
-    command: 'npm run -s dev -- --port 0 --no-watch',
+    command: 'npm run -s dev -- --port 0 --isolated',
     wait: {stdout: /(?<preview_url>http:\/\/127\.0\.0\.1:\d+)/},
     timeout: 120_000,
+    gracefulShutdown: {signal: 'SIGTERM', timeout: 5_000},
   },
 
   use: {

@@ -21,7 +21,7 @@ textarea {
 }
 
 .iphone-screen {
-  position: fixed;
+  position: absolute;
   inset: 0;
   display: flex;
   flex-direction: column;

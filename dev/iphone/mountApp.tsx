@@ -7,6 +7,7 @@ import {SystemBars} from './SystemBars';
 
 import './fonts.css';
 import './iphone.css';
+import './switch.css';
 
 function readSafeAreaMetrics(): Metrics {
   const style = getComputedStyle(document.documentElement);

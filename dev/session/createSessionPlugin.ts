@@ -4,7 +4,8 @@ import type {Plugin} from 'vite';
 
 import type {StandInHub} from '../hub/startStandInHub';
 import type {OffsetClock} from './OffsetClock';
-import {SESSION_PATH, type PreviewSession} from './PreviewSession';
+import type {PreviewSession} from './PreviewSession';
+import {SESSION_PATH} from './serverPaths';
 
 function createSession(startedAtMs: number): PreviewSession {
   return {
@@ -36,7 +37,10 @@ export function createSessionPlugin(
       hubClock.setOffsetMs(session.clockOffsetMs);
       await hub.reset();
     } else if (request.method === 'PATCH') {
-      session.clockOffsetMs = readTimeMs(request) - Date.now();
+      session.clockOffsetMs = Math.max(
+        session.clockOffsetMs,
+        readTimeMs(request) - Date.now(),
+      );
       hubClock.setOffsetMs(session.clockOffsetMs);
     }
   }

@@ -1,6 +1,7 @@
 import axios from 'axios';
 
-import {SESSION_PATH, type PreviewSession} from './PreviewSession';
+import type {PreviewSession} from './PreviewSession';
+import {SESSION_PATH} from './serverPaths';
 
 /** Calls the dev server's `SESSION_PATH`. */
 export async function requestSession(

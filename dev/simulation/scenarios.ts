@@ -105,7 +105,10 @@ export const FINISH_RUN_SCENARIO: Scenario = {
   typeId: 'workout',
   createEvent(knownEntries, earliestMs) {
     const workouts = knownEntries.filter(entry => entry.typeId === 'workout');
-    const timeMs = findRestedTimeMs(workouts, earliestMs);
+    const timeMs = findRestedTimeMs(
+      workouts,
+      earliestMs + EXERCISE_DURATION_MS,
+    );
     const run = {startMs: timeMs - EXERCISE_DURATION_MS, endMs: timeMs};
 
     return {timeMs, entries: simulateRun(run)};

@@ -1,0 +1,6 @@
+import type {PhoneStatus, PreviewPhone} from '../../phone/PreviewPhone';
+
+export interface PhoneCardProps {
+  phone: PreviewPhone;
+  status: PhoneStatus;
+}

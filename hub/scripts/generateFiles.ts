@@ -18,7 +18,11 @@ import {drawWidgetPreview, PREVIEW_THEMES} from './artwork/drawWidgetPreview';
 import {drawDocument, drawIcon} from './artwork/shapes';
 import {drawAppImage, drawDriverImage} from './artwork/storeImages';
 import {buildPairingHtml, buildWidgetHtml, FONT_PATHS} from './buildViews';
-import {METRIC_ICON_NAMES, readLogoShapes} from './icons';
+import {
+  METRIC_ICON_NAMES,
+  PHONE_ASSET_DIRECTORY,
+  readLogoShapes,
+} from './icons';
 
 // Writes the files that the Homey CLI expects and Git ignores: the manifest, icons, images and views.
 
@@ -113,10 +117,19 @@ async function generatePairingViews(): Promise<void> {
   }
 }
 
+/** The font's license requires that it is distributed with the font. */
+async function copyFontLicense(): Promise<void> {
+  const license = await readFile(
+    path.join(PHONE_ASSET_DIRECTORY, 'fonts/OFL.txt'),
+  );
+  await writeAppFile(`${APP_ASSET_DIRECTORY}/Rubik-OFL.txt`, license);
+}
+
 void Promise.all([
   writeAppFile('/app.json', JSON.stringify(createManifest(), null, 2)),
   generateIcons(),
   generateStoreImages(),
   generateWidgets(),
   generatePairingViews(),
+  copyFontLicense(),
 ]);

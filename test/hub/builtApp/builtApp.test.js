@@ -141,6 +141,13 @@ it('contains every icon and view that the manifest names', () => {
   assert.deepEqual(missingPaths, []);
 });
 
+it('contains no development package', () => {
+  assert.deepEqual(fs.readdirSync(getAppPath('node_modules')), [
+    'homey',
+    'valibot',
+  ]);
+});
+
 it("contains the phone app's version of valibot", () => {
   assert.equal(
     loadModule('node_modules/valibot/package.json').version,

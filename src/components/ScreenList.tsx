@@ -7,8 +7,7 @@ import {
 import {useRef} from 'react';
 
 import {useBottomInset} from '../hooks/useBottomInset';
-
-const GUTTER_PT = 12;
+import {ScrollFrame} from './ScrollFrame';
 
 /** By default FlashList follows a row that moves, which scrolls the header away when rows are reordered. */
 const FIXED_SCROLL_POSITION = {disabled: true};
@@ -26,12 +25,14 @@ export function ScreenList<Row extends {kind: string}>(
   useScrollToTop(listRef);
 
   return (
-    <FlashList
-      ref={listRef}
-      contentContainerStyle={{paddingHorizontal: GUTTER_PT, paddingBottom}}
-      getItemType={getRowKind}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
-      {...props}
-    />
+    <ScrollFrame>
+      <FlashList
+        ref={listRef}
+        contentContainerStyle={{paddingBottom}}
+        getItemType={getRowKind}
+        maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+        {...props}
+      />
+    </ScrollFrame>
   );
 }

@@ -1,0 +1,103 @@
+import {expect, test, type Page} from '@playwright/test';
+
+import {SCENARIOS} from './scenarios';
+import {ScenarioUser} from './ScenarioUser';
+
+const {
+  SCREENSHOT_SIZE: size = '393x852',
+  SCREENSHOT_LANGUAGE: language = 'en-GB',
+  SCREENSHOT_TEXT_SCALE: textScale = '1',
+} = process.env;
+
+const [width, height] = size.split('x').map(Number);
+const outputDirectory = `screenshots/${language}-${size}-text${textScale}`;
+
+/** react-native-circular-progress passes this SVG attribute in a spelling that React DOM reports. */
+const LIBRARY_ERROR = 'transform-origin';
+
+/** Scrolls the visible list by most of its height. Returns false if it was at its end. */
+function scrollDown(page: Page): Promise<boolean> {
+  return page.evaluate(() => {
+    const list = [...document.querySelectorAll('div')].findLast(
+      element =>
+        getComputedStyle(element).overflowY === 'auto' &&
+        !element.closest('[aria-hidden="true"]'),
+    );
+    const previousScrollTop = list.scrollTop;
+    list.scrollTop += list.clientHeight * 0.85;
+
+    return list.scrollTop > previousScrollTop;
+  });
+}
+
+/** Returns the texts that are truncated or extend past the side of the screen. */
+function findClippedTexts(page: Page): Promise<string[]> {
+  return page.locator('div[dir]:visible').evaluateAll(elements =>
+    elements
+      .filter(element => {
+        const {left, right} = element.getBoundingClientRect();
+        return (
+          left < 0 ||
+          right > innerWidth ||
+          element.scrollWidth > element.clientWidth + 1
+        );
+      })
+      .map(element => element.textContent),
+  );
+}
+
+async function captureColorSchemes(
+  page: Page,
+  fileName: string,
+): Promise<void> {
+  for (const colorScheme of ['light', 'dark'] as const) {
+    await page.emulateMedia({colorScheme});
+    await page.evaluate(async () => {
+      await new Promise(requestAnimationFrame);
+      await new Promise(resolve =>
+        requestIdleCallback(resolve, {timeout: 500}),
+      );
+      await document.fonts.ready;
+    });
+    await page.screenshot({
+      path: `${outputDirectory}/${colorScheme}/${fileName}.png`,
+      animations: 'disabled',
+    });
+  }
+  expect.soft(await findClippedTexts(page)).toEqual([]);
+}
+
+test.use({
+  viewport: {width, height},
+  contextOptions: {reducedMotion: 'reduce'},
+});
+
+for (const [name, scenario] of Object.entries(SCENARIOS)) {
+  test(name, async ({page}) => {
+    const {act, pageCount = 1, expectedError = LIBRARY_ERROR} = scenario;
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.message));
+    page.on('console', message => {
+      if (message.type() === 'error') {
+        errors.push(message.text());
+      }
+    });
+
+    await page.goto(
+      `/test/screenshots/?${new URLSearchParams({scenario: name, language, textScale})}`,
+    );
+    await page.locator('.system-bars').waitFor();
+    await act?.(new ScenarioUser(page, language));
+
+    await captureColorSchemes(page, name);
+    for (
+      let pageNumber = 2;
+      pageNumber <= pageCount && (await scrollDown(page));
+      pageNumber++
+    ) {
+      await captureColorSchemes(page, `${name}.page${pageNumber}`);
+    }
+
+    expect(errors.filter(error => !error.includes(expectedError))).toEqual([]);
+  });
+}

@@ -109,8 +109,16 @@ export const FINISH_RUN_SCENARIO: Scenario = {
       workouts,
       earliestMs + EXERCISE_DURATION_MS,
     );
-    const run = {startMs: timeMs - EXERCISE_DURATION_MS, endMs: timeMs};
 
+    // A simulated run that ends in the meantime is the event.
+    const simulatedRun = workouts.find(
+      ({endMs}) => endMs >= earliestMs && endMs <= timeMs,
+    );
+    if (simulatedRun) {
+      return {timeMs: simulatedRun.endMs, entries: []};
+    }
+
+    const run = {startMs: timeMs - EXERCISE_DURATION_MS, endMs: timeMs};
     return {timeMs, entries: simulateRun(run)};
   },
 };

@@ -61,5 +61,9 @@ export async function streamExportElements(
   for await (const chunk of xmlChunks) {
     parser.write(chunk);
   }
+
+  if (parser.position === 0) {
+    throw new Error('The file is empty');
+  }
   parser.close();
 }

@@ -8,7 +8,9 @@
   background: light-dark(#f2f2f2, #2c2c2e);
   color: light-dark(#000000, #ffffff);
   font:
-    13px/18px system-ui,
+    13px/18px -apple-system,
+    BlinkMacSystemFont,
+    Helvetica,
     sans-serif;
   text-align: center;
 }
@@ -41,7 +43,9 @@
   background: none;
   color: light-dark(#006bc9, #5dbfff);
   font:
-    600 17px system-ui,
+    600 17px -apple-system,
+    BlinkMacSystemFont,
+    Helvetica,
     sans-serif;
 }
 

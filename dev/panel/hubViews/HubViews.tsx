@@ -49,7 +49,11 @@ export function HubViews() {
         </>
       )}
       {tab === 'Requests' && <RequestsCard requests={status.requests} />}
-      {tab === 'Pairing' && <ViewFrame title="Pairing view" viewId="repair" />}
+
+      {/* The pairing view confirms only a ping that arrives while it is open. */}
+      <div hidden={tab !== 'Pairing'}>
+        <ViewFrame title="Pairing view" viewId="repair" />
+      </div>
     </>
   );
 }

@@ -3,7 +3,8 @@ import {execFileSync} from 'node:child_process';
 import {mkdirSync, statSync} from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
-import {readJson} from './ios/files';
+import {checkLazyLoading} from './ios/checkLazyLoading';
+import {readJson, readText} from './ios/files';
 import {runReactNativeCli} from './ios/runReactNativeCli';
 
 const BUNDLE_PATH = 'build/main.jsbundle';
@@ -25,14 +26,18 @@ function buildBundle(): void {
   ]);
 }
 
-function checkBundleSources(): void {
+function readSourcePaths(): string[] {
   const {sources} = readJson(
     SOURCE_MAP_PATH,
     v.object({sources: v.array(v.string())}),
   );
-  const unreleasedSources = sources
-    .map(source => path.relative('.', source))
-    .filter(source => UNRELEASED_SOURCE_PATTERN.test(source));
+  return sources.map(source => path.relative('.', source));
+}
+
+function checkBundleSources(sourcePaths: string[]): void {
+  const unreleasedSources = sourcePaths.filter(sourcePath =>
+    UNRELEASED_SOURCE_PATTERN.test(sourcePath),
+  );
 
   assert(
     unreleasedSources.length === 0,
@@ -65,9 +70,16 @@ function printFileSize(filePath: string): void {
   console.log(`${filePath}: ${sizeMb.toFixed(2)} MB`);
 }
 
-buildBundle();
-checkBundleSources();
-printFileSize(BUNDLE_PATH);
+async function main(): Promise<void> {
+  buildBundle();
+  printFileSize(BUNDLE_PATH);
 
-compileBytecode();
-printFileSize(BYTECODE_PATH);
+  const sourcePaths = readSourcePaths();
+  checkBundleSources(sourcePaths);
+  await checkLazyLoading(readText(BUNDLE_PATH), sourcePaths);
+
+  compileBytecode();
+  printFileSize(BYTECODE_PATH);
+}
+
+void main();

@@ -13,7 +13,6 @@ import {FLOATING_SHADOW} from '../themes/palettes';
 import {AppText} from './AppText';
 import {StatusIcon, type StatusAppearance} from './StatusIcon';
 
-const TOP_GAP_PT = 4;
 const NO_ANIMATION = {type: 'timing', duration: 0} as const;
 
 function ToastMessage({
@@ -28,7 +27,7 @@ function ToastMessage({
       accessible
       role="alert"
       aria-hidden={!isVisible}
-      className="max-w-[92%] flex-row items-center gap-2.5 rounded-[28px] border border-separator bg-surface py-1.5 pe-5 ps-1.5"
+      className="mx-3 flex-row items-center gap-3 self-stretch rounded-card border border-separator bg-surface py-1 pe-4 ps-2"
       style={FLOATING_SHADOW}>
       <StatusIcon icon={icon} tone={tone} />
       <AppText variant="label" weight="medium" className="shrink">
@@ -61,7 +60,7 @@ export function ToastHost() {
   return (
     <Toast
       config={TOAST_CONFIG}
-      topOffset={insets.top + TOP_GAP_PT}
+      topOffset={insets.top}
       animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
     />
   );

@@ -18,7 +18,7 @@ export function Toggle({label, isOn, onChange}: ToggleProps) {
         accessibilityLabel={label}
         value={isOn}
         onValueChange={onChange}
-        trackColor={{true: palette.accent, false: palette.inactive}}
+        trackColor={{true: palette.accent, false: palette.separator}}
       />
     </View>
   );

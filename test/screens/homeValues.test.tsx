@@ -113,7 +113,7 @@ describe('the sleep card', () => {
   it('does not call an earlier night "Last night"', async () => {
     await returnOfflineNextDay(await renderAppWithSamples({sleep: NIGHT}));
 
-    expect(screen.getByText('Yesterday · 23:00 – 6:42')).toBeOnTheScreen();
+    expect(screen.getByText('Yesterday 23:00 – 6:42')).toBeOnTheScreen();
     expect(screen.queryByText('Last night')).toBeNull();
   });
 });

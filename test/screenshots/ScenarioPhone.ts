@@ -99,7 +99,7 @@ export class ScenarioPhone {
       this.moveToTime(timeMs);
       healthSource.isLocked = isNight;
       networkStatus.setConnected(
-        time.getHours() !== 8 || time.getMinutes() < 35,
+        time.getHours() !== 8 || time.getMinutes() < 25,
       );
 
       await store.dispatch(requestSync(index % 3 === 0 ? 'live' : 'interval'));

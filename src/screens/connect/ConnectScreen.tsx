@@ -1,7 +1,8 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView} from 'react-native';
+import {KeyboardAvoidingView, type ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '../../components/AppText';
@@ -27,6 +28,7 @@ export function ConnectScreen({
   const {t} = useTranslation();
   const {isShort} = useLayout();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   const isReplacement = route.name === 'ReplaceUrl';
   const {url, isChecking, errorCode, changeUrl, pasteUrl, submitUrl} =
     useConnectForm(() =>
@@ -34,6 +36,12 @@ export function ConnectScreen({
         ? navigation.popTo('Tabs', {screen: 'Home'})
         : navigation.navigate('ChooseData'),
     );
+
+  function submitForm(): void {
+    // The result appears at the field, which the user may have scrolled away to read the help.
+    scrollViewRef.current?.scrollTo({y: 0});
+    void submitUrl();
+  }
 
   return (
     <Screen>
@@ -47,7 +55,7 @@ export function ConnectScreen({
         behavior="padding"
         // The keyboard covers the home indicator, for which the footer has a margin.
         keyboardVerticalOffset={-insets.bottom}>
-        <ScrollContent>
+        <ScrollContent ref={scrollViewRef}>
           <Card className="gap-2.5">
             {!isShort && (
               <ConnectionDiagram
@@ -67,7 +75,7 @@ export function ConnectScreen({
               readOnly={isChecking}
               hasError={errorCode !== null}
               onChangeText={changeUrl}
-              onSubmitEditing={() => void submitUrl()}
+              onSubmitEditing={submitForm}
             />
             {errorCode && (
               <InlineError
@@ -96,7 +104,7 @@ export function ConnectScreen({
                 : t('setup:connect.submit')
             }
             isLoading={isChecking}
-            onPress={() => void submitUrl()}
+            onPress={submitForm}
           />
         </ScreenFooter>
       </KeyboardAvoidingView>

@@ -3,7 +3,9 @@ import Languages from 'lucide-react-native/icons/languages';
 import Link from 'lucide-react-native/icons/link';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Unplug from 'lucide-react-native/icons/unplug';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
@@ -25,14 +27,24 @@ export function SettingsScreen() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {disconnectStatus, requestDisconnect} = useDisconnect();
+  const scrollViewRef = useRef<ScrollView>(null);
   const language = useAppSelector(state => state.config.locale);
   const languageName = language
     ? NATIVE_LANGUAGE_NAMES[language]
     : t('settings:language.system');
 
+  /** The banner would otherwise grow behind the tab bar. */
+  function revealDisconnectFailure(): void {
+    if (disconnectStatus === 'failed') {
+      scrollViewRef.current?.scrollToEnd({animated: false});
+    }
+  }
+
   return (
     <Screen>
-      <ScrollContent>
+      <ScrollContent
+        ref={scrollViewRef}
+        onContentSizeChange={revealDisconnectFailure}>
         <TabHeader title={t('settings:title')} />
         <SyncSettings />
         <ThemeSettings />

@@ -6,7 +6,7 @@ import {RowGroup} from '../../../components/RowGroup';
 import {useLocale} from '../../../contexts/LocaleProvider';
 import {useToday} from '../../../contexts/TimeProvider';
 import {formatDayAndTime} from '../../../lib/format/dates';
-import {formatNumber} from '../../../lib/format/quantities';
+import {formatAttemptResult} from '../../../lib/history/formatAttemptResult';
 import type {SyncAttempt} from '../../../lib/sync/SyncAttempt';
 
 function FactRow({title, value}: {title: string; value: string}) {
@@ -26,6 +26,10 @@ export function AttemptFacts({attempt}: {attempt: SyncAttempt}) {
   return (
     <RowGroup>
       <FactRow
+        title={t('history:detail.result')}
+        value={formatAttemptResult(t, attempt)}
+      />
+      <FactRow
         title={t('history:detail.time')}
         value={formatDayAndTime(locale, attempt.startedAtMs, today)}
       />
@@ -33,10 +37,7 @@ export function AttemptFacts({attempt}: {attempt: SyncAttempt}) {
         title={t('history:detail.trigger')}
         value={t(`history:trigger.${attempt.trigger}`)}
       />
-      <FactRow
-        title={t('history:detail.valueCount')}
-        value={formatNumber(locale, attempt.valueCount)}
-      />
+
       {attempt.httpStatus !== null && (
         <FactRow
           title={t('history:detail.httpStatus')}

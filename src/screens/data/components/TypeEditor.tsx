@@ -51,7 +51,7 @@ export function TypeEditor({header}: {header: ReactNode}) {
       renderItem={renderRow}
       keyExtractor={getEditorRowKey}
       automaticallyAdjustKeyboardInsets
-      keyboardDismissMode="interactive"
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View className={`gap-2.5 ${isSearching ? 'pb-2.5' : ''}`}>

@@ -15,16 +15,9 @@ import {useLocale} from '../../../contexts/LocaleProvider';
 import {formatTime} from '../../../lib/format/dates';
 import {PHRASE_SEPARATOR} from '../../../lib/format/joinPhrases';
 import {describeAttempt} from '../../../lib/history/describeAttempt';
+import {formatAttemptResult} from '../../../lib/history/formatAttemptResult';
 import type {SyncAttempt} from '../../../lib/sync/SyncAttempt';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-
-function formatResult(t: TFunction, attempt: SyncAttempt): string {
-  const result = t(`history:result.${attempt.result}`);
-
-  return attempt.result === 'ok' || attempt.valueCount > 0
-    ? t('history:resultWithValues', {result, count: attempt.valueCount})
-    : result;
-}
 
 function describeProblem(
   t: TFunction,
@@ -60,7 +53,7 @@ export const AttemptRow = memo(function AttemptRow({
     <CardSegment {...position}>
       <ListRow
         leading={<StatusIcon {...getAttemptAppearance(attempt)} />}
-        title={formatResult(t, attempt)}
+        title={formatAttemptResult(t, attempt)}
         caption={
           <>
             {t(`history:trigger.${attempt.trigger}`)}

@@ -14,6 +14,8 @@ import type {SyncAttempt} from '../../../lib/sync/SyncAttempt';
 import {CHART_SERIES, HourBar} from './HourBar';
 
 const HOURS_PER_LABEL = 6;
+/** Keeps a single sync from filling the chart's height. */
+const MINIMUM_PEAK_COUNT = 4;
 
 export function SyncChart({attempts}: {attempts: readonly SyncAttempt[]}) {
   const {t} = useTranslation();
@@ -40,7 +42,11 @@ export function SyncChart({attempts}: {attempts: readonly SyncAttempt[]}) {
       </View>
       <View className="h-16 flex-row items-end gap-[3px]">
         {buckets.map(bucket => (
-          <HourBar key={bucket.startMs} counts={bucket} peakCount={peakCount} />
+          <HourBar
+            key={bucket.startMs}
+            counts={bucket}
+            peakCount={Math.max(peakCount, MINIMUM_PEAK_COUNT)}
+          />
         ))}
       </View>
       <View className="flex-row">

@@ -12,6 +12,8 @@ import {useLocale} from '../../../contexts/LocaleProvider';
 import {useTheme} from '../../../contexts/ThemeProvider';
 
 const FILL_DURATION_MS = 700;
+const STROKE_RATIO = 0.14;
+const ICON_RATIO = 0.37;
 /** 18% opacity. */
 const TRACK_ALPHA_HEX = '2E';
 
@@ -20,20 +22,21 @@ const RING_ICONS = {move: Flame, exercise: Timer, stand: PersonStanding};
 interface GoalCircleProps {
   ringId: RingId;
   ring: Ring;
+  size: number;
 }
 
-export function GoalCircle({ringId, ring}: GoalCircleProps) {
+export function GoalCircle({ringId, ring, size}: GoalCircleProps) {
   const {isMotionReduced} = useTheme();
   const {direction} = useLocale();
   const color = RING_COLORS[ringId];
   const Glyph = isRingClosed(ring) ? Check : RING_ICONS[ringId];
 
   return (
-    <View>
+    <View aria-hidden>
       <View style={{transform: [{scaleX: direction === 'rtl' ? -1 : 1}]}}>
         <AnimatedCircularProgress
-          size={43}
-          width={6}
+          size={size}
+          width={size * STROKE_RATIO}
           rotation={0}
           lineCap="round"
           fill={Math.min(getRingPercent(ring), 100)}
@@ -43,7 +46,7 @@ export function GoalCircle({ringId, ring}: GoalCircleProps) {
         />
       </View>
       <View className="absolute inset-0 items-center justify-center">
-        <Glyph color={color} size={16} strokeWidth={2.5} />
+        <Glyph color={color} size={size * ICON_RATIO} strokeWidth={2.5} />
       </View>
     </View>
   );

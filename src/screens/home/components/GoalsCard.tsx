@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {RING_COLORS} from '../../../../protocol/dataColors';
 import {RING_IDS, type ActivityRingsValue} from '../../../../protocol/payload';
+import {Caption} from '../../../components/Caption';
 import {useLocale} from '../../../contexts/LocaleProvider';
 import {useToday} from '../../../contexts/TimeProvider';
 import {describeValue} from '../../../lib/format/describeValue';
@@ -11,11 +12,23 @@ import {GoalCircle} from './GoalCircle';
 import {LegendRow} from './LegendRow';
 import {SummaryCard} from './SummaryCard';
 
-export function GoalsCard({rings}: {rings: ActivityRingsValue}) {
+interface GoalsCardProps {
+  rings: ActivityRingsValue;
+  /** There is room for large circles, each above its own label. */
+  isWide: boolean;
+}
+
+export function GoalsCard({rings, isWide}: GoalsCardProps) {
   const {t} = useTranslation();
   const locale = useLocale();
   const today = useToday();
   const {quantity, caption} = describeValue(locale, rings, today);
+  const goals = RING_IDS.map(ringId => ({
+    ringId,
+    ring: rings.details[ringId],
+    name: locale.labels.getRingName(ringId),
+    progress: formatRingProgress(locale, rings.details[ringId]),
+  }));
 
   return (
     <SummaryCard
@@ -23,25 +36,39 @@ export function GoalsCard({rings}: {rings: ActivityRingsValue}) {
       title={t('home:goals.title')}
       quantity={quantity}
       caption={caption}>
-      <View aria-hidden className="flex-row gap-1.5">
-        {RING_IDS.map(ringId => (
-          <GoalCircle
-            key={ringId}
-            ringId={ringId}
-            ring={rings.details[ringId]}
-          />
-        ))}
-      </View>
-      <View>
-        {RING_IDS.map(ringId => (
-          <LegendRow
-            key={ringId}
-            color={RING_COLORS[ringId]}
-            label={locale.labels.getRingName(ringId)}
-            value={formatRingProgress(locale, rings.details[ringId])}
-          />
-        ))}
-      </View>
+      {isWide ? (
+        <View className="flex-row gap-1">
+          {goals.map(({ringId, ring, name, progress}) => (
+            <View key={ringId} className="flex-1 items-center">
+              <GoalCircle ringId={ringId} ring={ring} size={66} />
+              <Caption align="center" className="pt-2">
+                {name}
+              </Caption>
+              <Caption align="center" color="content">
+                {progress}
+              </Caption>
+            </View>
+          ))}
+        </View>
+      ) : (
+        <>
+          <View className="flex-row gap-1">
+            {goals.map(({ringId, ring}) => (
+              <GoalCircle key={ringId} ringId={ringId} ring={ring} size={43} />
+            ))}
+          </View>
+          <View>
+            {goals.map(({ringId, name, progress}) => (
+              <LegendRow
+                key={ringId}
+                color={RING_COLORS[ringId]}
+                label={name}
+                value={progress}
+              />
+            ))}
+          </View>
+        </>
+      )}
     </SummaryCard>
   );
 }

@@ -7,7 +7,6 @@ import {useLocale} from '../../../contexts/LocaleProvider';
 import {useToday} from '../../../contexts/TimeProvider';
 import {formatTime} from '../../../lib/format/dates';
 import {describeValue} from '../../../lib/format/describeValue';
-import {joinPhrases} from '../../../lib/format/joinPhrases';
 import {
   formatDuration,
   joinQuantityParts,
@@ -34,7 +33,7 @@ export function SleepCard({sleep}: {sleep: SleepSummary}) {
       category="sleep"
       title={isLastNight ? night : title}
       quantity={quantity}
-      caption={isLastNight ? timeRange : joinPhrases([night, timeRange])}>
+      caption={isLastNight ? timeRange : `${night}\n${timeRange}`}>
       <View className="h-3 flex-row gap-0.5 overflow-hidden rounded-full">
         {stages.map(stage => (
           <View

@@ -6,7 +6,7 @@ import {GoalsCard} from './GoalsCard';
 import {SleepCard} from './SleepCard';
 
 export function SummaryCards() {
-  const {isNarrow} = useLayout();
+  const {isNarrow, isStacked} = useLayout();
   const sleep = useAppSelector(state => state.latestValues.sleep);
   const rings = useAppSelector(
     state => state.latestValues.values.activityRings,
@@ -25,7 +25,10 @@ export function SummaryCards() {
       )}
       {rings?.type === 'activityRings' && (
         <View className={columnClassName}>
-          <GoalsCard rings={rings} />
+          <GoalsCard
+            rings={rings}
+            isWide={(isNarrow || !sleep) && !isStacked}
+          />
         </View>
       )}
     </View>

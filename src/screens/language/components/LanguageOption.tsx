@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 
-import type {Language} from '../../../../protocol/languages';
+import {getLanguageTag, type Language} from '../../../../protocol/languages';
 import {Icon} from '../../../components/Icon';
 import {RowContent} from '../../../components/RowContent';
 import {Touchable} from '../../../components/Touchable';
@@ -26,6 +26,7 @@ export function LanguageOption({
     <Touchable
       className="flex-row items-center gap-3"
       aria-selected={isSelected}
+      accessibilityLanguage={language ? getLanguageTag(language) : undefined}
       onPress={() => dispatch(localeChanged(language))}>
       <RowContent
         title={title}

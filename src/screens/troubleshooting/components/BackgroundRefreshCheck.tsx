@@ -20,10 +20,9 @@ export function BackgroundRefreshCheck() {
       status="warning"
       summary={summary}
       detail={t(`errors:backgroundRefresh.${status}.remedy`)}
-      action={{
-        label: t('common:actions.openSettings'),
-        onPress: openAppSettings,
-      }}
+      actions={[
+        {label: t('common:actions.openSettings'), onPress: openAppSettings},
+      ]}
     />
   );
 }

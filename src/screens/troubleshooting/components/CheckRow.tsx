@@ -22,7 +22,7 @@ interface CheckRowProps {
   status: keyof typeof STATUS_APPEARANCES;
   summary: string;
   detail?: string;
-  action?: Action;
+  actions?: Action[];
 }
 
 export function CheckRow({
@@ -30,7 +30,7 @@ export function CheckRow({
   status,
   summary,
   detail,
-  action,
+  actions = [],
 }: CheckRowProps) {
   const {icon, tone, textColor} = STATUS_APPEARANCES[status];
 
@@ -49,9 +49,11 @@ export function CheckRow({
           </>
         }
       />
-      {action && (
-        <View className="pb-3.5">
-          <Button variant="tinted" {...action} />
+      {actions.length > 0 && (
+        <View className="gap-2 pb-3.5">
+          {actions.map(action => (
+            <Button key={action.label} variant="tinted" {...action} />
+          ))}
         </View>
       )}
     </>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {useSystemLinks} from '../../../hooks/useSystemLinks';
 import {getRemedyRoute} from '../../../navigation/getRemedyRoute';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import type {HubResult} from '../useConnectionChecks';
@@ -8,6 +9,7 @@ import {CheckRow} from './CheckRow';
 export function HubCheck({result}: {result: HubResult}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
+  const {openAppSettings} = useSystemLinks();
   const title = t('troubleshooting:hub.title');
 
   if (result === 'checking') {
@@ -38,13 +40,19 @@ export function HubCheck({result}: {result: HubResult}) {
     );
   }
 
-  // A direct URL becomes unreachable when the router gives the hub another address.
-  const mayNeedNewUrl =
-    result === 'unreachable' || getRemedyRoute(result) === 'ReplaceUrl';
-  const replaceUrlAction = {
+  const replaceUrl = {
     label: t('common:actions.replaceUrl'),
     onPress: () => navigation.navigate('ReplaceUrl'),
   };
+  const openSettings = {
+    label: t('common:actions.openSettings'),
+    onPress: openAppSettings,
+  };
+  const actions = getRemedyRoute(result) === 'ReplaceUrl' ? [replaceUrl] : [];
+  if (result === 'unreachable') {
+    // A direct URL needs the local network permission, and changes with the hub's address.
+    actions.push(openSettings, replaceUrl);
+  }
 
   return (
     <CheckRow
@@ -52,7 +60,7 @@ export function HubCheck({result}: {result: HubResult}) {
       status="failed"
       summary={t(`errors:sync.${result}.title`)}
       detail={t(`errors:sync.${result}.remedy`)}
-      action={mayNeedNewUrl ? replaceUrlAction : undefined}
+      actions={actions}
     />
   );
 }

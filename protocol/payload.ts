@@ -12,6 +12,8 @@ export const UNKNOWN_TOKEN_MESSAGE = 'unknown_sync_token';
 export const RING_IDS = ['move', 'exercise', 'stand'] as const;
 export const SLEEP_STAGES = ['deep', 'core', 'rem', 'unspecified'] as const;
 
+const MAX_OTHER_POINT_COUNT = 100;
+
 const STRUCTURED_TYPE_IDS = [
   'heartRate',
   'workout',
@@ -68,7 +70,17 @@ const heartRateValueSchema = v.object({
   value: amountSchema,
   ...commonValueEntries,
   details: v.optional(
-    v.object({min: heartRatePointSchema, max: heartRatePointSchema}),
+    v.object({
+      min: heartRatePointSchema,
+      max: heartRatePointSchema,
+      /** The extremes of each 5 minutes, without `min`, `max` and the value itself. */
+      otherPoints: v.optional(
+        v.pipe(
+          v.array(heartRatePointSchema),
+          v.maxLength(MAX_OTHER_POINT_COUNT),
+        ),
+      ),
+    }),
   ),
 });
 
@@ -133,6 +145,8 @@ export const syncPayloadSchema = v.object({
   sentAt: timestampSchema,
   values: v.pipe(v.array(syncValueSchema), v.maxLength(MAX_VALUES_PER_REQUEST)),
   sleep: v.optional(sleepSummarySchema),
+  /** The nights before `sleep` that the hub may lack, oldest first. They update only its history. */
+  earlierNights: v.optional(v.array(sleepSummarySchema)),
   /** The hub applies these before `values`, and ignores ids that it does not know. */
   clearedTypes: v.optional(v.array(v.string())),
 });

@@ -1,3 +1,4 @@
+import type {Clock} from '../protocol/Clock';
 import type {Language} from '../protocol/languages';
 import type {HubEvent} from './events/HubEvent';
 import type {Translate} from './text/Translate';
@@ -77,18 +78,12 @@ export interface CloudPlatform {
   webhook: WebhookServices | null;
 }
 
-export interface HubClock {
-  getNowMs(): number;
-  /** Calls `callback` once after `delayMs`. Returns a function that cancels the timer. */
-  startTimer(delayMs: number, callback: () => void): () => void;
-}
-
 /** Everything that the app needs from Homey, apart from its devices. */
 export interface HubServices {
   appId: string;
   language: Language;
   platform: ProPlatform | CloudPlatform;
-  clock: HubClock;
+  clock: Clock;
   flow: FlowServices;
   translate: Translate;
   getHomeyId(): Promise<string>;

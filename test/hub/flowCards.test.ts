@@ -1,3 +1,4 @@
+import {filterOptions} from '../../hub/lib/text/filterOptions';
 import {
   createHeartRate,
   createRings,
@@ -108,6 +109,12 @@ describe('autocomplete', () => {
     expect(searchNames('get_value.metric', ' vo2 ')).toEqual([
       'Cardio fitness (VO₂ max) (mL/kg/min)',
     ]);
+  });
+
+  it('finds a name with letters that the query spells in ASCII', () => {
+    const options = [{id: 'sleep', name: 'Søvn'}];
+
+    expect(filterOptions(options, 'sovn')).toEqual(options);
   });
 
   it('lists the values that the device has first', () => {

@@ -98,6 +98,21 @@ it('drops an invalid sleep summary and keeps the values', async () => {
   expect(hub.getValue('stepCount')).toBe(6418);
 });
 
+it('drops invalid earlier nights and keeps the values', async () => {
+  await hub.postPayload({...PAYLOAD, earlierNights: [{asleepMinutes: -1}]});
+
+  expect(hub.getValue('stepCount')).toBe(6418);
+});
+
+it('keeps no deleted sample of a cleared type', async () => {
+  await hub.sendValues('10:05', createValue('bodyMass', 87.4, '10:01'));
+  await hub.sendValues('10:10', WEIGHT);
+
+  await hub.clearTypes('10:15', 'bodyMass');
+
+  expect(hub.device.getStoreValue('state').deletedRecords).toEqual({});
+});
+
 it('does not store unknown fields', async () => {
   await hub.sendValues('10:15', {...STEPS, source: 'Watch'});
 

@@ -89,6 +89,22 @@ describe('heart rate', () => {
     ]);
   });
 
+  it('carries two points of each 5 minutes of a workout', async () => {
+    const payload = await getFirstPayload('heartRate', [
+      createSample(90, '2027-01-09T09:00'),
+      createSample(170, '2027-01-09T09:01'),
+      createSample(150, '2027-01-09T09:05'),
+      createSample(140, '2027-01-09T09:06'),
+      createSample(130, '2027-01-09T09:07'),
+      createSample(100, '2027-01-09T09:10'),
+    ]);
+
+    expect(payload.values[0].details.otherPoints).toEqual([
+      {value: 150, timestamp: '2027-01-09T09:05:00+01:00'},
+      {value: 130, timestamp: '2027-01-09T09:07:00+01:00'},
+    ]);
+  });
+
   it('has no details if the other new samples are over 90 minutes old', async () => {
     const payload = await getFirstPayload('heartRate', [
       createSample(141, '2027-01-09T07:59'),

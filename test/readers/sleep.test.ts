@@ -59,6 +59,20 @@ describe('sleep', () => {
     expect(payload).not.toHaveProperty('sleep');
   });
 
+  it('does not repeat a delivered night with the next one', async () => {
+    const app = await launchConnectedApp(['sleep']);
+    app.healthSource.addSample(
+      'sleep',
+      createRawSleepSample('core', '2027-01-08T00:00', '2027-01-08T07:00'),
+    );
+    await runSyncToEnd(app);
+    app.healthSource.addSample('sleep', NIGHT);
+
+    const {payload} = await runSyncToEnd(app);
+
+    expect(payload).not.toHaveProperty('earlierNights');
+  });
+
   it('is cleared when the only recent night is deleted', async () => {
     const app = await launchConnectedApp(['sleep']);
     app.healthSource.addSample(

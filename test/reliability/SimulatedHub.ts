@@ -12,7 +12,7 @@ const FLOWS = [
 /** The real hub app on fake Homey services, with a record of what it accepted and fired. */
 export class SimulatedHub {
   acceptedPayloads = [];
-  /** Each entry has the `triggerId`, the `event` that fired it and the phone's local `date`. */
+  /** Each entry has the `triggerId`, the `event` that fired it, and `date` and `firedAtMs` by the phone's clock. */
   firedFlows = [];
 
   constructor(clock) {
@@ -27,6 +27,7 @@ export class SimulatedHub {
           triggerId,
           event,
           date: this.getSnapshot().time.today,
+          firedAtMs: this.getSnapshot().time.nowMs,
         }),
       );
       flow.triggerCard(DEVICE_ID, triggerId, tokens, event);
@@ -65,7 +66,10 @@ export class SimulatedHub {
     }
 
     if (body.values) {
-      this.acceptedPayloads.push(body);
+      this.acceptedPayloads.push({
+        ...body,
+        acceptedAtMs: this.services.clock.getNowMs(),
+      });
     }
     return {isOk: true, httpStatus: 200};
   }

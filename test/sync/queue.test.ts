@@ -5,7 +5,7 @@ import {requestSync} from '../../src/store/thunks/requestSync';
 import {disableTypes} from '../../src/store/thunks/typeSelection';
 import {flushPromises} from '../fakes/FakeClock';
 import {createSample} from '../support/samples';
-import {launchConnectedApp, SYNC_URL} from '../support/testApp';
+import {launchConnectedApp, runSyncToEnd, SYNC_URL} from '../support/testApp';
 
 /** Starts a sync of a new weight whose first request gets `mode`. */
 async function startSync(mode) {
@@ -40,6 +40,21 @@ describe('the sync queue', () => {
     expect(
       app.store.getState().attempts.map(attempt => attempt.trigger),
     ).toEqual(['manual', 'interval', 'interval']);
+  });
+
+  it('does not give a new trigger the expired deadline of a queued one', async () => {
+    const app = await launchConnectedApp(['heartRate']);
+    app.appState.setActive(false);
+    app.hubClient.nextModes.push('hang');
+    void app.store.dispatch(requestSync('interval'));
+    void app.store.dispatch(requestSync('live'));
+    await flushPromises();
+
+    app.clock.setTime(Date.parse('2027-01-09T11:00'));
+    app.appState.setActive(true);
+    const {attempt} = await runSyncToEnd(app);
+
+    expect(attempt.result).toBe('ok');
   });
 
   it('holds background time during a run', async () => {

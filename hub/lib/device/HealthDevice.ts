@@ -1,7 +1,7 @@
 import {DAY_MS, HOUR_MS} from '../../protocol/durations';
 import type {SyncPayload} from '../../protocol/payload';
-import {detectSilence, type StateTransition} from '../events/detectSilence';
-import type {HubEvent} from '../events/HubEvent';
+import {detectSilence} from '../events/detectSilence';
+import type {HubEvent, StateTransition} from '../events/HubEvent';
 import type {DeviceServices, HubServices} from '../HubServices';
 import {HealthSnapshot} from '../state/HealthSnapshot';
 import {
@@ -141,11 +141,10 @@ export class HealthDevice {
       return;
     }
 
-    const {clock} = this.services;
-    const untilMidnightMs = getNextMidnightMs(time) - clock.getNowMs();
+    const untilMidnightMs = getNextMidnightMs(time) - time.nowMs;
     const untilNextHourMs = HOUR_MS - (silenceMs % HOUR_MS);
 
-    this.cancelTimer = clock.startTimer(
+    this.cancelTimer = this.services.clock.startTimer(
       Math.min(untilMidnightMs, untilNextHourMs),
       () => void this.refreshState(),
     );

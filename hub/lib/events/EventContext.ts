@@ -1,15 +1,12 @@
-import {DAY_MS, MINUTE_MS} from '../../protocol/durations';
+import {DAY_MS} from '../../protocol/durations';
 import type {HubState} from '../state/HubState';
-import type {PhoneTime} from '../state/phoneTime';
+import {MAX_CLOCK_SKEW_MS, type PhoneTime} from '../state/phoneTime';
 
 /** The range and default of the device setting. */
 export const MAX_EVENT_AGE_MINUTES = {min: 5, default: 90, max: 720};
 
 /** Exceeds the longest maximum event age plus the length of a night. */
 export const EVENT_RETENTION_MS = 2 * DAY_MS;
-
-/** A sample can end slightly after the request was built, and a tracker's clock can be ahead. */
-const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export interface EventContext {
   /** The state before the request's values, without its cleared types. */
@@ -20,8 +17,8 @@ export interface EventContext {
   maxEventAgeMs: number;
 }
 
-/** Whether something that happened at `timeMs` is recent enough to start a Flow. */
+/** Whether something that happened at `timeMs` is recent enough to start a Flow. A tracker's clock can be ahead. */
 export function isFresh(timeMs: number, context: EventContext): boolean {
   const ageMs = context.time.nowMs - timeMs;
-  return ageMs >= -FUTURE_TOLERANCE_MS && ageMs <= context.maxEventAgeMs;
+  return ageMs >= -MAX_CLOCK_SKEW_MS && ageMs <= context.maxEventAgeMs;
 }

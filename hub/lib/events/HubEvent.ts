@@ -1,6 +1,6 @@
 import type {SleepSummary, WorkoutValue} from '../../protocol/payload';
 import type {MetricValue} from '../metrics/Metric';
-import type {WakeUp} from '../state/HubState';
+import type {HubState, WakeUp} from '../state/HubState';
 
 /** A change that crosses every threshold between `baseline` and `value`. */
 export interface ValueChange {
@@ -32,3 +32,8 @@ export type HubEvent =
   | {kind: 'workoutEnded'; workout: WorkoutValue}
   | {kind: 'silenceGrew'; previousHours: number; hours: number}
   | {kind: 'dataResumed'; hours: number};
+
+export interface StateTransition {
+  state: HubState;
+  events: HubEvent[];
+}

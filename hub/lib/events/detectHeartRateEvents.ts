@@ -21,7 +21,9 @@ function getPointsAfter(
   }
 
   const {value, end, details} = heartRate;
-  const extremes = details ? [details.min, details.max] : [];
+  const extremes = details
+    ? [details.min, details.max, ...(details.otherPoints ?? [])]
+    : [];
 
   return [...extremes, {value, timestamp: end}]
     .map(point => ({...point, timeMs: Date.parse(point.timestamp)}))

@@ -1,11 +1,6 @@
 import {HOUR_MS} from '../../protocol/durations';
 import type {HubState} from '../state/HubState';
-import type {HubEvent} from './HubEvent';
-
-export interface StateTransition {
-  state: HubState;
-  events: HubEvent[];
-}
+import type {StateTransition} from './HubEvent';
 
 /** Returns the whole hours since the last sync; 0 before the first. */
 export function getSilenceHours({lastSync}: HubState, nowMs: number): number {

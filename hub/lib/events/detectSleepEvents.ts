@@ -1,13 +1,15 @@
+import {parseInterval} from '../../protocol/Interval';
 import {SLEEP_STAGES, type SleepSummary} from '../../protocol/payload';
-import type {WakeUp} from '../state/HubState';
+import type {HealthRecord, WakeUp} from '../state/HubState';
+import {findReplacedRecord} from './deletedRecords';
 import {EVENT_RETENTION_MS, isFresh, type EventContext} from './EventContext';
 import type {HubEvent} from './HubEvent';
-import {isOverlapping, parseInterval} from './Interval';
+import {isSameOccurrence} from './isSameOccurrence';
 
 const MAX_WAKE_UP_COUNT = 100;
 
 function isSameNight(left: WakeUp, right: WakeUp): boolean {
-  return isOverlapping(
+  return isSameOccurrence(
     parseInterval(left.bedtime, left.wakeTime),
     parseInterval(right.bedtime, right.wakeTime),
   );
@@ -40,7 +42,7 @@ function isSummaryUpdate(
 }
 
 export function detectSleepEvents(
-  summary: SleepSummary | undefined,
+  currentRecords: readonly HealthRecord[],
   context: EventContext,
 ): {events: HubEvent[]; wakeUps: WakeUp[]} {
   const events: HubEvent[] = [];
@@ -48,12 +50,14 @@ export function detectSleepEvents(
     ({wakeTime}) =>
       context.hubNowMs - Date.parse(wakeTime) <= EVENT_RETENTION_MS,
   );
-  if (!summary) {
+  const record = currentRecords.find(current => current.type === 'sleep');
+  if (!record) {
     return {events, wakeUps};
   }
 
-  const record = context.state.records.sleep;
-  const previous = record?.type === 'sleep' ? record.details : null;
+  const summary = record.details;
+  const replaced = findReplacedRecord(record, context.state);
+  const previous = replaced?.type === 'sleep' ? replaced.details : null;
   if (previous && isSummaryUpdate(previous, summary)) {
     events.push({kind: 'sleepUpdated', summary});
   }

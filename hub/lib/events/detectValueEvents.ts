@@ -1,109 +1,111 @@
+import {getDataType} from '../../protocol/catalog';
 import {DAY_MS} from '../../protocol/durations';
 import {getTypeMetrics} from '../metrics';
-import {readNumber, type Metric} from '../metrics/Metric';
-import {HealthSnapshot} from '../state/HealthSnapshot';
-import {isDailyRecord} from '../state/history';
+import {readNumber} from '../metrics/Metric';
+import {
+  getRecordDate,
+  getRecordOnDate,
+  isDailyRecord,
+  isValidOnDate,
+} from '../state/dailyRecords';
 import type {HealthRecord, HubState} from '../state/HubState';
-import type {EventContext} from './EventContext';
+import {findReplacedRecord} from './deletedRecords';
+import {detectMetricEvents, type RecordChange} from './detectMetricEvents';
+import {isFresh, type EventContext} from './EventContext';
 import type {HubEvent} from './HubEvent';
 
 /** Covers every date that it is, or can become again, in any time zone. */
 const PEAK_RETENTION_MS = 2 * DAY_MS;
 
-interface RecordChange {
-  /** Null for a daily statistic without a sample today. */
-  previous: HealthRecord | null;
-  current: HealthRecord;
+/** Whether `record` counts incidents, such as falls or high heart rate notifications. */
+function isIncidentCount({type}: HealthRecord): boolean {
+  return (
+    type === 'numberOfTimesFallen' ||
+    getDataType(type).reader === 'dailyEventCount'
+  );
 }
 
-/** A return to an older sample after a deletion is no update; a later sample of the same value is one. */
-function isUpdate(metric: Metric, {previous, current}: RecordChange): boolean {
-  if (!previous) {
-    return true;
-  }
+/** Whether `record` adds an incident that is fresh, or that happened today since the last sync. */
+function hasNewIncident(record: HealthRecord, context: EventContext): boolean {
+  const {dailyPeaks, lastSync} = context.state;
+  const date = getRecordDate(record);
+  const endMs = Date.parse(record.end);
 
-  const elapsedMs = Date.parse(current.end) - Date.parse(previous.end);
-  if (!isDailyRecord(current) && elapsedMs !== 0) {
-    return elapsedMs > 0;
-  }
+  const knownCount = dailyPeaks[date]?.[record.type] ?? 0;
+  const isSinceLastSync =
+    lastSync !== null && endMs > Date.parse(lastSync.sentAt);
 
-  const previousValue = metric.readValue(previous);
-  const value = metric.readValue(current);
-  return metric.valueKind === 'time'
-    ? Date.parse(String(previousValue)) !== Date.parse(String(value))
-    : previousValue !== value;
+  return (
+    Number(record.value) > knownCount &&
+    (isFresh(endMs, context) ||
+      (date === context.time.today && isSinceLastSync))
+  );
 }
 
-function detectMetricEvents(
-  metric: Metric,
-  change: RecordChange,
-  todayPeak: number,
-): HubEvent[] {
-  const value = metric.readValue(change.current);
-  if (value === null || !isUpdate(metric, change)) {
-    return [];
-  }
-
-  const common = {metricId: metric.id, timestamp: change.current.end};
-  const events: HubEvent[] = [{kind: 'valueUpdated', ...common, value}];
-
-  // Heart rate thresholds follow detectHeartRateEvents.
-  if (typeof value === 'string' || metric.id === 'heartRate') {
-    return events;
-  }
-
-  // Measured from today's peak, a total that was corrected downwards passes no goal twice.
-  const baseline = metric.isDailyTotal
-    ? todayPeak
-    : (readNumber(metric, change.previous) ?? 0);
-  const valueChange = {...common, baseline, value, earlierChanges: []};
-
-  if (value > baseline) {
-    events.push({kind: 'valueRose', ...valueChange});
-  } else if (value < baseline && !metric.isDailyTotal) {
-    events.push({kind: 'valueFell', ...valueChange});
-  }
-  return events;
+/** Whether a time zone change has moved midnight, so that two daily figures share some hours. */
+function isDayShifted(replaced: HealthRecord, current: HealthRecord): boolean {
+  return (
+    current.start !== replaced.start &&
+    isDailyRecord(current) &&
+    Date.parse(current.start) < Date.parse(replaced.end)
+  );
 }
 
-/** Compares each type's new current record with the one that it replaces. */
+/** Returns null for a type's first value and for a past date's figure, unless it is a new incident. */
+function findChange(
+  current: HealthRecord,
+  context: EventContext,
+): RecordChange | null {
+  const {state, time} = context;
+  const replaced = findReplacedRecord(current, state);
+
+  if (!replaced || !isValidOnDate(current, time.today)) {
+    return isIncidentCount(current) && hasNewIncident(current, context)
+      ? {previous: null, current}
+      : null;
+  }
+
+  // Without a new sample, a shifted day only regroups activity that was already reported.
+  if (isDayShifted(replaced, current)) {
+    const hasNewSample = Date.parse(current.end) > Date.parse(replaced.end);
+    return hasNewSample ? {previous: replaced, current} : null;
+  }
+
+  return {previous: getRecordOnDate(replaced, time.today), current};
+}
+
+/** Compares each of a request's records with the one that it replaces. */
 export function detectValueEvents(
-  currentRecords: readonly HealthRecord[],
-  {state, time, hubNowMs}: EventContext,
+  records: readonly HealthRecord[],
+  context: EventContext,
 ): {events: HubEvent[]; dailyPeaks: HubState['dailyPeaks']} {
-  const snapshot = new HealthSnapshot(state, time.nowMs);
-  const todayPeaks = {...state.dailyPeaks[time.today]};
+  const {state, time, hubNowMs} = context;
+  const dailyPeaks = structuredClone(state.dailyPeaks);
   const events: HubEvent[] = [];
 
-  // When travel changes the date, the new date's totals hold activity that was already reported.
-  const hasDateShifted = snapshot.time.today !== time.today;
+  for (const record of records) {
+    const change = findChange(record, context);
+    const date = getRecordDate(record);
 
-  for (const current of currentRecords) {
-    const change = {previous: snapshot.getRecord(current.type), current};
-    const isFirstValue =
-      !state.records[current.type] ||
-      (hasDateShifted && isDailyRecord(current));
-
-    for (const metric of getTypeMetrics(current.type)) {
-      const peak = todayPeaks[metric.id] ?? 0;
-      if (!isFirstValue) {
+    for (const metric of getTypeMetrics(record.type)) {
+      const peak = dailyPeaks[date]?.[metric.id] ?? 0;
+      if (change) {
         events.push(...detectMetricEvents(metric, change, peak));
       }
 
-      const total = metric.isDailyTotal ? readNumber(metric, current) : null;
+      const total = metric.isDailyTotal ? readNumber(metric, record) : null;
       if (total !== null && total > peak) {
-        todayPeaks[metric.id] = total;
+        dailyPeaks[date] ??= {};
+        dailyPeaks[date][metric.id] = total;
       }
     }
   }
 
-  const retainedPeaks = Object.entries(state.dailyPeaks).filter(
-    ([date]) => Math.abs(hubNowMs - Date.parse(date)) <= PEAK_RETENTION_MS,
+  const retainedPeaks = Object.entries(dailyPeaks).filter(
+    ([date]) =>
+      date === time.today ||
+      Math.abs(hubNowMs - Date.parse(date)) <= PEAK_RETENTION_MS,
   );
-  const dailyPeaks = {
-    ...Object.fromEntries(retainedPeaks),
-    [time.today]: todayPeaks,
-  };
 
-  return {events, dailyPeaks};
+  return {events, dailyPeaks: Object.fromEntries(retainedPeaks)};
 }

@@ -1,7 +1,8 @@
+import {parseInterval, type Interval} from '../../protocol/Interval';
 import type {WorkoutValue} from '../../protocol/payload';
 import {EVENT_RETENTION_MS, isFresh, type EventContext} from './EventContext';
 import type {HubEvent} from './HubEvent';
-import {isOverlapping, parseInterval, type Interval} from './Interval';
+import {isSameOccurrence} from './isSameOccurrence';
 
 const MAX_INTERVAL_COUNT = 100;
 
@@ -15,7 +16,7 @@ export function detectWorkoutEvents(
 
   for (const workout of workouts) {
     const interval = parseInterval(workout.start, workout.end);
-    if (knownIntervals.some(known => isOverlapping(known, interval))) {
+    if (knownIntervals.some(known => isSameOccurrence(known, interval))) {
       continue;
     }
 

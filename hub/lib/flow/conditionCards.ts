@@ -2,7 +2,7 @@ import type {TypeId} from '../../protocol/catalog';
 import {MINUTE_MS} from '../../protocol/durations';
 import {RING_IDS} from '../../protocol/payload';
 import {isRingClosed} from '../../protocol/rings';
-import {readNumber} from '../metrics/Metric';
+import {isEmptyTotal, readNumber} from '../metrics/Metric';
 import type {HealthSnapshot} from '../state/HealthSnapshot';
 import {isToday} from '../state/phoneTime';
 import type {FlowArguments} from './FlowArguments';
@@ -45,9 +45,14 @@ export const CONDITION_CARDS: readonly ConditionCard[] = [
     id: 'value_is_recent',
     argumentNames: ['metric', 'ageMinutes'],
     isMet(flowArguments, snapshot) {
-      const reading = snapshot.getReading(flowArguments.getMetric('metric'));
+      const metric = flowArguments.getMetric('metric');
+      const reading = snapshot.getReading(metric);
       const maxAgeMs = flowArguments.getNumber('ageMinutes') * MINUTE_MS;
-      return reading !== null && reading.ageMs < maxAgeMs;
+      return (
+        reading !== null &&
+        !isEmptyTotal(metric, reading.value) &&
+        reading.ageMs < maxAgeMs
+      );
     },
   },
   {

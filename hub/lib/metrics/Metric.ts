@@ -47,6 +47,11 @@ export function createTypeMetric(typeId: TypeId): Metric {
   };
 }
 
+/** A daily total of 0 has no sample, and therefore no age. */
+export function isEmptyTotal(metric: Metric, value: MetricValue): boolean {
+  return metric.isDailyTotal && value === 0;
+}
+
 /** Returns null unless the value is a finite number, which is all that JSON can store. */
 export function readNumber(
   metric: Metric,

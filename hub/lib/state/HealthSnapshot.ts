@@ -1,7 +1,8 @@
-import {getDataType, type TypeId} from '../../protocol/catalog';
+import type {TypeId} from '../../protocol/catalog';
 import type {ActivityRingsValue, SleepSummary} from '../../protocol/payload';
 import type {Metric, MetricValue} from '../metrics/Metric';
-import {getRecordDate, HISTORY_DAY_COUNT, isDailyRecord} from './history';
+import {getRecordOnDate} from './dailyRecords';
+import {HISTORY_DAY_COUNT} from './history';
 import type {HealthRecord, HubState} from './HubState';
 import {addDays, getPhoneTime, type PhoneTime} from './phoneTime';
 
@@ -14,22 +15,6 @@ export interface Reading {
 export interface HistoryDay {
   date: string;
   value: number | null;
-}
-
-/** Returns what a daily record of another date means today: 0 for a total, nothing for a statistic. */
-function resetDailyRecord(record: HealthRecord): HealthRecord | null {
-  if (record.type === 'activityRings') {
-    const {move, exercise, stand} = record.details;
-    const details = {
-      move: {...move, value: 0},
-      exercise: {...exercise, value: 0},
-      stand: {...stand, value: 0},
-    };
-    return {...record, value: 0, details};
-  }
-
-  const isTotal = getDataType(record.type).aggregation === 'sum';
-  return isTotal && record.type !== 'workout' ? {...record, value: 0} : null;
 }
 
 /**
@@ -47,20 +32,14 @@ export class HealthSnapshot {
     private readonly state: HubState,
     hubNowMs: number,
   ) {
-    this.time = getPhoneTime(state.lastSync?.sentAt, hubNowMs);
+    this.time = getPhoneTime(state.lastSync, hubNowMs);
     this.lastSyncAtMs = state.lastSync?.receivedAtMs ?? null;
     this.silenceMs = state.lastSync && hubNowMs - state.lastSync.receivedAtMs;
   }
 
   getRecord(typeId: TypeId): HealthRecord | null {
     const record = this.state.records[typeId];
-    if (!record) {
-      return null;
-    }
-
-    const isExpired =
-      isDailyRecord(record) && getRecordDate(record) !== this.time.today;
-    return isExpired ? resetDailyRecord(record) : record;
+    return record ? getRecordOnDate(record, this.time.today) : null;
   }
 
   getReading(metric: Metric): Reading | null {

@@ -41,6 +41,8 @@ const hubStateSchema = v.object({
   records: v.record(v.string(), healthRecordSchema),
   /** Up to seven values, by metric id and then local date. */
   history: numberTableSchema,
+  /** The recent record of each type that the phone deleted and may save again, by `typeId`. */
+  deletedRecords: v.record(v.string(), healthRecordSchema),
 
   // The remaining fields keep an event from firing twice, so they outlive a cleared type.
 
@@ -59,6 +61,8 @@ export type HubState = v.InferOutput<typeof hubStateSchema>;
 /** A payload value, or the payload's sleep summary in the same shape. */
 export type HealthRecord = v.InferOutput<typeof healthRecordSchema>;
 
+export type LastSync = NonNullable<HubState['lastSync']>;
+
 export type WakeUp = HubState['wakeUps'][number];
 
 export function createEmptyState(): HubState {
@@ -67,6 +71,7 @@ export function createEmptyState(): HubState {
     lastSync: null,
     records: {},
     history: {},
+    deletedRecords: {},
     dailyPeaks: {},
     heartRatePoints: [],
     workoutIntervals: [],

@@ -1,18 +1,8 @@
-import {getDataType, isDailyType} from '../../protocol/catalog';
-import {getLocalDate} from '../../protocol/timestamps';
 import {readNumber, type Metric} from '../metrics/Metric';
+import {getRecordDate, isDailyRecord} from './dailyRecords';
 import type {HealthRecord, HubState} from './HubState';
 
 export const HISTORY_DAY_COUNT = 7;
-
-export function isDailyRecord(record: HealthRecord): boolean {
-  return isDailyType(getDataType(record.type));
-}
-
-/** Returns the local date that `record` belongs to. */
-export function getRecordDate(record: HealthRecord): string {
-  return getLocalDate(isDailyRecord(record) ? record.start : record.end);
-}
 
 /** Returns the history of `metric` after `records`, which are of its type and in time order. */
 export function mergeHistory(

@@ -4,6 +4,10 @@ import {
   getLocalDate,
   getUtcOffsetMinutes,
 } from '../../protocol/timestamps';
+import type {LastSync} from './HubState';
+
+/** The largest difference between two devices' clocks that is not a delay or a wrong date. */
+export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** The present in the phone's time zone. The hub's process runs in UTC. */
 export interface PhoneTime {
@@ -13,15 +17,28 @@ export interface PhoneTime {
 }
 
 /**
- * Uses the UTC offset of `lastSentAt`, or UTC before the first sync. The result is never earlier than
- * `lastSentAt`, so that a phone whose clock is ahead does not send totals for "tomorrow".
+ * Continues the phone's clock from the last sync, so that both sides agree on the date around
+ * midnight. A request that was delayed does not set the time back. Before the first sync, uses UTC.
  */
 export function getPhoneTime(
-  lastSentAt: string | undefined,
+  lastSync: LastSync | null,
   hubNowMs: number,
 ): PhoneTime {
-  const utcOffsetMinutes = lastSentAt ? getUtcOffsetMinutes(lastSentAt) : 0;
-  const nowMs = Math.max(hubNowMs, lastSentAt ? Date.parse(lastSentAt) : 0);
+  if (!lastSync) {
+    return createPhoneTime(hubNowMs, 0);
+  }
+
+  const sentAtMs = Date.parse(lastSync.sentAt);
+  const delayMs = lastSync.receivedAtMs - sentAtMs;
+  const skewMs = delayMs <= MAX_CLOCK_SKEW_MS ? delayMs : 0;
+
+  return createPhoneTime(
+    Math.max(hubNowMs - skewMs, sentAtMs),
+    getUtcOffsetMinutes(lastSync.sentAt),
+  );
+}
+
+function createPhoneTime(nowMs: number, utcOffsetMinutes: number): PhoneTime {
   const today = getLocalDate(formatTimestamp(nowMs, utcOffsetMinutes));
 
   return {nowMs, utcOffsetMinutes, today};

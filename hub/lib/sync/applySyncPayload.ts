@@ -1,24 +1,30 @@
 import {MINUTE_MS} from '../../protocol/durations';
 import type {SyncPayload} from '../../protocol/payload';
+import {updateDeletedRecords} from '../events/deletedRecords';
 import {detectHeartRateEvents} from '../events/detectHeartRateEvents';
-import {getSilenceHours, type StateTransition} from '../events/detectSilence';
+import {getSilenceHours} from '../events/detectSilence';
 import {detectSleepEvents} from '../events/detectSleepEvents';
 import {detectValueEvents} from '../events/detectValueEvents';
 import {detectWorkoutEvents} from '../events/detectWorkoutEvents';
 import {MAX_EVENT_AGE_MINUTES, type EventContext} from '../events/EventContext';
-import type {HubEvent} from '../events/HubEvent';
-import type {HubState} from '../state/HubState';
-import {getPhoneTime} from '../state/phoneTime';
+import type {HubEvent, StateTransition} from '../events/HubEvent';
+import type {HubState, LastSync} from '../state/HubState';
+import {getPhoneTime, MAX_CLOCK_SKEW_MS} from '../state/phoneTime';
+import {clearTypes} from './clearTypes';
 import {SyncError} from './SyncError';
-import {clearTypes, updateRecords} from './updateRecords';
+import {updateRecords} from './updateRecords';
 
 function assertNotOutdated({lastSync}: HubState, sentAt: string): void {
   if (!lastSync) {
     return;
   }
 
-  // The hub's clock is the upper bound, or one request dated in the future would block all later ones.
-  const lastMs = Math.min(Date.parse(lastSync.sentAt), lastSync.receivedAtMs);
+  // One request that is dated far in the future must not block all later ones.
+  const lastSentAtMs = Date.parse(lastSync.sentAt);
+  const isFutureDated =
+    lastSentAtMs - lastSync.receivedAtMs > MAX_CLOCK_SKEW_MS;
+  const lastMs = isFutureDated ? lastSync.receivedAtMs : lastSentAtMs;
+
   if (Date.parse(sentAt) < lastMs) {
     throw new SyncError(
       'outdated_request',
@@ -31,7 +37,7 @@ function recordSync(
   state: HubState,
   sentAt: string,
   nowMs: number,
-): {lastSync: HubState['lastSync']; events: HubEvent[]} {
+): {lastSync: LastSync; events: HubEvent[]} {
   // Batches and retries share one sentAt, and count as one sync.
   if (state.lastSync?.sentAt === sentAt) {
     return {lastSync: state.lastSync, events: []};
@@ -56,20 +62,20 @@ export function applySyncPayload(
 ): StateTransition {
   assertNotOutdated(state, payload.sentAt);
 
+  const sync = recordSync(state, payload.sentAt, nowMs);
   const context: EventContext = {
     state: clearTypes(state, payload.clearedTypes ?? []),
-    time: getPhoneTime(payload.sentAt, nowMs),
+    time: getPhoneTime(sync.lastSync, nowMs),
     hubNowMs: nowMs,
     maxEventAgeMs: maxEventAgeMinutes * MINUTE_MS,
   };
-  const {records, history, currentRecords} = updateRecords(
+  const {records, history, currentRecords, pastRecords} = updateRecords(
     context.state,
     payload,
     context.time.today,
   );
 
-  const sync = recordSync(state, payload.sentAt, nowMs);
-  const sleep = detectSleepEvents(payload.sleep, context);
+  const sleep = detectSleepEvents(currentRecords, context);
   const heartRate = detectHeartRateEvents(
     payload.values.findLast(value => value.type === 'heartRate'),
     context,
@@ -78,7 +84,10 @@ export function applySyncPayload(
     payload.values.filter(value => value.type === 'workout'),
     context,
   );
-  const values = detectValueEvents(currentRecords, context);
+  const values = detectValueEvents(
+    [...pastRecords, ...currentRecords],
+    context,
+  );
 
   return {
     state: {
@@ -86,6 +95,7 @@ export function applySyncPayload(
       lastSync: sync.lastSync,
       records,
       history,
+      deletedRecords: updateDeletedRecords(currentRecords, context),
       dailyPeaks: values.dailyPeaks,
       heartRatePoints: heartRate.heartRatePoints,
       workoutIntervals: workouts.workoutIntervals,

@@ -20,6 +20,7 @@ const envelopeSchema = v.object({
   ...syncPayloadSchema.entries,
   values: v.array(v.unknown()),
   sleep: v.optional(v.unknown()),
+  earlierNights: v.fallback(syncPayloadSchema.entries.earlierNights, []),
 });
 
 /** Homey passes the parsed body without its headers, so the size is that of its compact JSON. */

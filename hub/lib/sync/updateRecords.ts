@@ -1,12 +1,26 @@
-import {isTypeId, type TypeId} from '../../protocol/catalog';
-import type {SyncPayload} from '../../protocol/payload';
+import type {TypeId} from '../../protocol/catalog';
+import type {SleepSummary, SyncPayload} from '../../protocol/payload';
 import {getTypeMetrics} from '../metrics';
-import {getRecordDate, isDailyRecord, mergeHistory} from '../state/history';
+import {isValidOnDate} from '../state/dailyRecords';
+import {mergeHistory} from '../state/history';
 import type {HealthRecord, HubState} from '../state/HubState';
+
+interface RecordUpdate extends Pick<HubState, 'records' | 'history'> {
+  /** The records that became their type's current value. */
+  currentRecords: HealthRecord[];
+  /** The daily figures of other dates than today. */
+  pastRecords: HealthRecord[];
+}
+
+function createSleepRecord(summary: SleepSummary): HealthRecord {
+  const {asleepMinutes: value, bedtime: start, wakeTime: end} = summary;
+  return {type: 'sleep', value, start, end, details: summary};
+}
 
 function groupRecordsByType({
   values,
   sleep,
+  earlierNights = [],
 }: SyncPayload): Map<TypeId, HealthRecord[]> {
   const recordsByType = new Map<TypeId, HealthRecord[]>();
 
@@ -17,39 +31,21 @@ function groupRecordsByType({
   }
 
   if (sleep) {
-    const {asleepMinutes: value, bedtime: start, wakeTime: end} = sleep;
-    recordsByType.set('sleep', [
-      {type: 'sleep', value, start, end, details: sleep},
-    ]);
+    recordsByType.set(
+      'sleep',
+      [...earlierNights, sleep].map(createSleepRecord),
+    );
   }
 
   return recordsByType;
 }
 
-/** Removes the records and history of `typeIds`. Unknown ids are ignored. */
-export function clearTypes(
-  state: HubState,
-  typeIds: readonly string[],
-): HubState {
-  const records = {...state.records};
-  const history = {...state.history};
-
-  for (const typeId of typeIds.filter(isTypeId)) {
-    delete records[typeId];
-    for (const metric of getTypeMetrics(typeId)) {
-      delete history[metric.id];
-    }
-  }
-
-  return {...state, records, history};
-}
-
-/** Merges the payload's values. `currentRecords` lists those that became their type's current value. */
+/** Merges the payload's values into the records and the history. */
 export function updateRecords(
   state: HubState,
   payload: SyncPayload,
   today: string,
-): Pick<HubState, 'records' | 'history'> & {currentRecords: HealthRecord[]} {
+): RecordUpdate {
   const records = {...state.records};
   const history = {...state.history};
   const currentRecords: HealthRecord[] = [];
@@ -61,8 +57,8 @@ export function updateRecords(
       }
     }
 
-    const currentRecord = typeRecords.findLast(
-      record => !isDailyRecord(record) || getRecordDate(record) === today,
+    const currentRecord = typeRecords.findLast(record =>
+      isValidOnDate(record, today),
     );
     if (currentRecord) {
       records[typeId] = currentRecord;
@@ -70,5 +66,8 @@ export function updateRecords(
     }
   }
 
-  return {records, history, currentRecords};
+  const pastRecords = payload.values.filter(
+    value => !isValidOnDate(value, today),
+  );
+  return {records, history, currentRecords, pastRecords};
 }

@@ -1,6 +1,6 @@
 import {CATEGORY_COLORS} from '../../protocol/dataColors';
 import {getMetric, METRICS} from '../metrics';
-import type {Metric} from '../metrics/Metric';
+import {isEmptyTotal, type Metric} from '../metrics/Metric';
 import type {HealthSnapshot, Reading} from '../state/HealthSnapshot';
 import type {Localizer} from '../text/Localizer';
 import type {EmptyContent, Heading} from './WidgetModel';
@@ -42,13 +42,12 @@ export function createHeading(metric: Metric, localizer: Localizer): Heading {
   };
 }
 
-/** A total of 0 has no sample whose age could be shown. */
 export function formatReadingAge(
   metric: Metric,
   reading: Reading,
   localizer: Localizer,
 ): string {
-  return metric.isDailyTotal && reading.value === 0
+  return isEmptyTotal(metric, reading.value)
     ? localizer.translate('widgets.today')
     : localizer.formatAge(reading.ageMs);
 }

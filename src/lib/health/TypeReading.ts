@@ -6,6 +6,7 @@ export interface TypeValues {
   /** In ascending time order, so the last is the type's latest value. */
   values: SyncValue[];
   sleep?: SleepSummary;
+  earlierNights?: SleepSummary[];
   /** The value that the hub shows as current no longer exists, and none of `values` replaces it. */
   isCurrentValueRemoved?: boolean;
 }

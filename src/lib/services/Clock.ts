@@ -1,9 +1,6 @@
-export interface Clock {
-  getNowMs(): number;
+import type {Clock} from '../../../protocol/Clock';
 
-  /** Calls `callback` once after `delayMs`. Returns a function that cancels the timer. */
-  startTimer(delayMs: number, callback: () => void): () => void;
-}
+export type {Clock};
 
 export const systemClock: Clock = {
   getNowMs: () => Date.now(),

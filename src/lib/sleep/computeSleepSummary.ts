@@ -70,7 +70,10 @@ function isNap(endMs: number, asleepMs: number): boolean {
 }
 
 /** Of the last date on which a night ends, returns the one with the most sleep; the later one wins a tie. */
-function findMainNight(samples: readonly SleepSample[]): Night | null {
+function findMainNight(
+  samples: readonly SleepSample[],
+  beforeDate?: string,
+): Night | null {
   const clusters = clusterIntervals(
     filterByStage(samples, SLEEP_STAGES),
     CLUSTER_GAP_MS,
@@ -80,6 +83,9 @@ function findMainNight(samples: readonly SleepSample[]): Night | null {
 
   for (const {startMs, endMs, intervals} of clusters.reverse()) {
     const date = formatLocalDate(endMs);
+    if (beforeDate !== undefined && date >= beforeDate) {
+      continue;
+    }
     if (mainNight && date !== mainNight.date) {
       break;
     }
@@ -124,13 +130,15 @@ function computeStageMinutes(
 /**
  * Summarizes the most recent main night, with days in the phone's time zone.
  * @param samples Sleep samples of all sources, in any order. They may overlap.
+ * @param beforeDate If given, only nights that end before this `YYYY-MM-DD` count.
  * @returns null if the samples hold no sleep other than naps.
  */
 export function computeSleepSummary(
   samples: readonly SleepSample[],
+  beforeDate?: string,
 ): SleepSummary | null {
   const validSamples = samples.filter(hasValidDuration);
-  const night = findMainNight(validSamples);
+  const night = findMainNight(validSamples, beforeDate);
   if (!night) {
     return null;
   }

@@ -25,7 +25,8 @@ function mergeRequests(first: SyncRequest, second: SyncRequest): SyncRequest {
 
   return {
     trigger: isFirstPreferred ? first.trigger : second.trigger,
-    deadlineMs: Math.min(first.deadlineMs, second.deadlineMs),
+    // Each trigger brings its own background time, and an earlier deadline can expire during a suspension.
+    deadlineMs: second.deadlineMs,
   };
 }
 

@@ -6,14 +6,15 @@ import {
 } from '../../../protocol/payload';
 import type {TypeReading} from '../health/TypeReading';
 
-/** Splits a sync into requests. The first carries the sleep summary and the cleared types. */
+/** Splits a sync into requests. The first carries the sleep summaries and the cleared types. */
 export function createPayloads(
   readings: TypeReading[],
   clearedTypeIds: TypeId[],
   sentAt: string,
 ): [SyncPayload, ...SyncPayload[]] {
   const values = readings.flatMap(reading => reading.values);
-  const sleep = readings.find(reading => reading.sleep)?.sleep;
+  const {sleep, earlierNights = []} =
+    readings.find(reading => reading.sleep) ?? {};
 
   const createBatch = (startIndex: number): SyncPayload => ({
     version: PAYLOAD_VERSION,
@@ -24,6 +25,9 @@ export function createPayloads(
   const firstBatch = createBatch(0);
   if (sleep) {
     firstBatch.sleep = sleep;
+  }
+  if (earlierNights.length > 0) {
+    firstBatch.earlierNights = earlierNights;
   }
   if (clearedTypeIds.length > 0) {
     firstBatch.clearedTypes = clearedTypeIds;

@@ -5,7 +5,7 @@ import type {ConnectionErrorCode} from './SyncAttempt';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-export type PostResult =
+type PostResult =
   | {result: 'ok'; errorCode: null; httpStatus: number}
   | {
       result: 'failed';

@@ -1,7 +1,6 @@
-export interface Interval {
-  startMs: number;
-  endMs: number;
-}
+import {hasOverlap, type Interval} from '../../../protocol/Interval';
+
+export {hasOverlap, type Interval};
 
 /** Consecutive intervals, and the span from the first one's start to the last one's end. */
 export interface IntervalCluster extends Interval {
@@ -43,11 +42,6 @@ export function clusterIntervals(
     }
   }
   return clusters;
-}
-
-/** Intervals that only touch do not overlap. */
-export function hasOverlap(first: Interval, second: Interval): boolean {
-  return first.startMs < second.endMs && second.startMs < first.endMs;
 }
 
 export function containsInstant(interval: Interval, epochMs: number): boolean {

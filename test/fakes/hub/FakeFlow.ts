@@ -6,8 +6,8 @@ import type {
   FlowRunListener,
   FlowServices,
   FlowTokens,
-  HubClock,
 } from '../../../hub/lib/HubServices';
+import type {Clock} from '../../../protocol/Clock';
 import {Emitter} from '../Emitter';
 
 /** A trigger card as a user has filled it in. */
@@ -33,7 +33,7 @@ export class FakeFlow extends Emitter<FiredFlow> implements FlowServices {
     AutocompleteListener
   >();
 
-  constructor(private readonly clock: HubClock) {
+  constructor(private readonly clock: Clock) {
     super();
   }
 

@@ -1,12 +1,13 @@
-import type {HubClock, HubServices} from '../../../hub/lib/HubServices';
+import type {HubServices} from '../../../hub/lib/HubServices';
 import {APP_ID} from '../../../hub/manifest/appId';
 import {createTranslator} from '../../../hub/manifest/createTranslator';
+import type {Clock} from '../../../protocol/Clock';
 import type {Language} from '../../../protocol/languages';
 import {FakeFlow} from './FakeFlow';
 import {FakeProPlatform} from './FakeProPlatform';
 
 export interface FakeHubOptions {
-  clock: HubClock;
+  clock: Clock;
   platform?: HubServices['platform'];
   language?: Language;
 }

@@ -84,6 +84,39 @@ describe('step goal reached', () => {
     expect(hub.getFiredTokens()).toEqual([{steps: 10_400}]);
   });
 
+  it('does not fire again for those steps once both time zones have the new date', async () => {
+    const hub = await sendStepTotals({
+      '17:00': 100,
+      '20:00': 10_400,
+      '2027-01-10T16:00+09:00': 10_900,
+    });
+
+    expect(hub.getFiredTokens()).toEqual([{steps: 10_400}]);
+  });
+
+  it('does not fire for a total that a time zone change alone has raised', async () => {
+    const hub = await sendStepTotals({'12:00': 6000});
+
+    await hub.sendValues('21:00+09:00', createSteps(11_000, '20:00+09:00'));
+
+    expect(hub.getFiredTokens()).toEqual([]);
+  });
+
+  it('fires after a flight west, although the date has changed at home', async () => {
+    const hub = await sendStepTotals({'12:00': 4000, '19:00-05:00': 10_500});
+
+    expect(hub.getFiredTokens()).toEqual([{steps: 10_500}]);
+  });
+
+  it('fires in the 25th hour of the day on which daylight saving time ends', async () => {
+    const hub = await sendStepTotals({
+      '2027-10-30T22:00+02:00': 12_000,
+      '2027-10-31T23:30': 10_500,
+    });
+
+    expect(hub.getFiredTokens()).toEqual([{steps: 10_500}]);
+  });
+
   it('does not fire again when travel returns to a date', async () => {
     const hub = await sendStepTotals({
       '10:00': 100,

@@ -5,6 +5,7 @@ import type {
   SyncValue,
 } from '../../../../protocol/payload';
 import {isRingClosed} from '../../../../protocol/rings';
+import {getLocalDate} from '../../../../protocol/timestamps';
 import type {LocalDay} from '../../time/localTime';
 import type {ActivitySummary, GoalProgress} from '../HealthSource';
 import type {ReadContext, ReadPosition} from '../ReadContext';
@@ -14,12 +15,12 @@ import {formatInterval, roundToDecimals} from './valueFields';
 /** Until the Watch has saved today's summary, an earlier one supplies the goals and the progress is 0. */
 function createRings(
   summary: ActivitySummary,
-  today: LocalDay,
+  day: LocalDay,
 ): ActivityRingsValue['details'] {
   const createRing = ({value, goal}: GoalProgress, unit: string): Ring => ({
     // Rounding down keeps a ring at 499.6 of 500 open.
     value:
-      summary.date === today.date ? Math.floor(roundToDecimals(value, 3)) : 0,
+      summary.date === day.date ? Math.floor(roundToDecimals(value, 3)) : 0,
     goal: summary.isPaused ? 0 : Math.round(goal),
     unit,
   });
@@ -31,6 +32,26 @@ function createRings(
         : createRing(summary.activeEnergyKcal, 'kcal'),
     exercise: createRing(summary.exerciseMinutes, 'min'),
     stand: createRing(summary.standHours, 'hr'),
+  };
+}
+
+function createRingsValue(
+  dataType: DataType,
+  summary: ActivitySummary,
+  day: LocalDay,
+  nowMs: number,
+): ActivityRingsValue {
+  const details = createRings(summary, day);
+
+  return {
+    type: 'activityRings',
+    value: Object.values(details).filter(isRingClosed).length,
+    unit: dataType.unit,
+    ...formatInterval({
+      startMs: day.startMs,
+      endMs: Math.min(day.endMs, nowMs),
+    }),
+    details,
   };
 }
 
@@ -63,21 +84,25 @@ export async function readActivityRings(
   const latestSummary = summaries.reduce((latest, summary) =>
     summary.date > latest.date ? summary : latest,
   );
-  const details = createRings(latestSummary, today);
-  const value: ActivityRingsValue = {
-    type: 'activityRings',
-    value: Object.values(details).filter(isRingClosed).length,
-    unit: dataType.unit,
-    ...formatInterval({startMs: today.startMs, endMs: nowMs}),
-    details,
-  };
-
+  const value = createRingsValue(dataType, latestSummary, today, nowMs);
   if (!isFullRead && isSameProgress(value, previousValue)) {
     return null;
   }
+
+  // The hub's history lacks the final rings of each date since the last delivered value.
+  const lastSentDate = getLocalDate((previousValue ?? value).start);
+  const pastValues = recentDays
+    .filter(day => day !== today && day.date >= lastSentDate)
+    .flatMap(day =>
+      summaries
+        .filter(summary => summary.date === day.date)
+        .map(summary => createRingsValue(dataType, summary, day, nowMs)),
+    )
+    .filter(pastValue => !isSameProgress(pastValue, previousValue));
+
   return {
     typeId: dataType.typeId,
-    values: [value],
+    values: [...pastValues, value],
     hasData: true,
     anchor: null,
   };

@@ -70,31 +70,41 @@ async function readDayValue(
   });
 }
 
+async function readDayValues(
+  context: ReadContext,
+  dataType: DailyType,
+  days: LocalDay[],
+  {latestSample}: SampleChanges,
+): Promise<ScalarValue[]> {
+  const values: ScalarValue[] = [];
+  for (const day of days) {
+    const value = await readDayValue(context, dataType, day, latestSample);
+    if (value) {
+      values.push(value);
+    }
+  }
+  return values;
+}
+
 /** Returns today's figure, preceded by that of each recent day that a change concerns. */
 export async function readDailyValues(
   context: ReadContext,
   dataType: DailyType,
   changes: SampleChanges,
 ): Promise<TypeValues> {
-  const values: ScalarValue[] = [];
-  for (const day of findDaysToRead(context, dataType, changes)) {
-    const value = await readDayValue(
-      context,
-      dataType,
-      day,
-      changes.latestSample,
-    );
-    if (value) {
-      values.push(value);
-    }
+  const {today, recentDays} = context;
+  const changedDays = findDaysToRead(context, dataType, changes);
+  const values = await readDayValues(context, dataType, changedDays, changes);
+
+  const mayHaveSentTodayValue =
+    changes.hasDeletions || isValueOfDay(changes.previousValue, today);
+  if (!mayHaveSentTodayValue || isValueOfDay(values.at(-1), today)) {
+    return {values};
   }
 
-  const hasTodayValue = isValueOfDay(values.at(-1), context.today);
-  const mayHaveSentTodayValue =
-    changes.hasDeletions || isValueOfDay(changes.previousValue, context.today);
-
+  // Clearing a type also removes its history from the hub, so every recent day is sent again.
   return {
-    values,
-    isCurrentValueRemoved: mayHaveSentTodayValue && !hasTodayValue,
+    values: await readDayValues(context, dataType, recentDays, changes),
+    isCurrentValueRemoved: true,
   };
 }

@@ -19,13 +19,13 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
 
-  // With a cold cache, the first page waits for Vite to bundle the dependencies.
+  // Generous limits for a slow or busy machine. No passing test waits for one.
   timeout: 120_000,
   expect: {timeout: 30_000},
 
   // Port 0 is any free port. Playwright copies the named group to process.env.PREVIEW_URL.
   webServer: {
-    command: 'npm run -s dev -- --port 0 --isolated',
+    command: 'npm run -s dev -- --port 0 --bundle',
     wait: {stdout: /(?<preview_url>http:\/\/127\.0\.0\.1:\d+)/},
     timeout: 120_000,
     gracefulShutdown: {signal: 'SIGTERM', timeout: 5_000},

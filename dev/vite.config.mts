@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import tailwindcss from 'tailwindcss';
-import {defineConfig, type Plugin} from 'vite';
+import {defineConfig, type Connect} from 'vite';
 
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
 
@@ -10,22 +10,31 @@ const EXTENSIONS = [
   ...SOURCE_EXTENSIONS,
 ];
 
-const homePagePlugin: Plugin = {
-  name: 'home-page',
-  configureServer({middlewares}) {
-    middlewares.use((request, _response, next) => {
-      request.url = request.url?.replace(/^\/(?=\?|$)/, '/dev/panel/');
-      next();
-    });
-  },
-};
+const PAGE_PATHS = [
+  'dev/panel/index.html',
+  'dev/phone/index.html',
+  'test/screenshots/index.html',
+];
+
+function servePanelAtRoot({middlewares}: {middlewares: Connect.Server}): void {
+  middlewares.use((request, _response, next) => {
+    request.url = request.url?.replace(/^\/(?=\?|$)/, '/dev/panel/');
+    next();
+  });
+}
 
 export default defineConfig({
-  // Every HTML file of the project is served under its own path.
+  // A page is served under its path in the project.
   root: fileURLToPath(new URL('..', import.meta.url)),
   appType: 'mpa',
   clearScreen: false,
-  plugins: [homePagePlugin],
+  plugins: [
+    {
+      name: 'panel-at-root',
+      configureServer: servePanelAtRoot,
+      configurePreviewServer: servePanelAtRoot,
+    },
+  ],
   server: {host: '127.0.0.1'},
 
   define: {__DEV__: 'true', global: 'globalThis'},
@@ -36,9 +45,13 @@ export default defineConfig({
     extensions: EXTENSIONS,
   },
 
-  // A dependency that Vite discovers after startup reloads the page, which would interrupt a test.
+  // React Native libraries ship JSX in .js files.
+  build: {
+    minify: false,
+    rolldownOptions: {input: PAGE_PATHS, moduleTypes: {'.js': 'jsx'}},
+  },
   optimizeDeps: {
-    entries: ['dev/**/*.html', 'test/screenshots/**/*.html'],
+    entries: PAGE_PATHS,
     include: ['nativewind/jsx-dev-runtime'],
     rolldownOptions: {
       moduleTypes: {'.js': 'jsx'},

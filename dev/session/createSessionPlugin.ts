@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {IncomingMessage} from 'node:http';
-import type {Plugin} from 'vite';
+import type {Connect, Plugin} from 'vite';
 
 import type {StandInHub} from '../hub/startStandInHub';
 import type {OffsetClock} from './OffsetClock';
@@ -45,15 +45,18 @@ export function createSessionPlugin(
     }
   }
 
+  function addRoute({middlewares}: {middlewares: Connect.Server}): void {
+    middlewares.use(SESSION_PATH, (request, response, next) => {
+      handleRequest(request).then(() => {
+        response.setHeader('Content-Type', 'application/json');
+        response.end(JSON.stringify(session));
+      }, next);
+    });
+  }
+
   return {
     name: 'preview-session',
-    configureServer({middlewares}) {
-      middlewares.use(SESSION_PATH, (request, response, next) => {
-        handleRequest(request).then(() => {
-          response.setHeader('Content-Type', 'application/json');
-          response.end(JSON.stringify(session));
-        }, next);
-      });
-    },
+    configureServer: addRoute,
+    configurePreviewServer: addRoute,
   };
 }

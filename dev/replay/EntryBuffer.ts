@@ -3,7 +3,7 @@ import {DAY_MS} from '../../protocol/durations';
 import type {HealthEntry, SampleEntry} from '../health/HealthEntry';
 import type {ReplayWindow} from './ReplayWindow';
 
-/** A sync reads its own day and the 7 before it, one of which can have 25 hours. */
+/** A sync reads the 7 days before its own, and the night before those. */
 const LOOKBACK_MS = 9 * DAY_MS;
 
 const MIN_PRUNE_LENGTH = 10_000;

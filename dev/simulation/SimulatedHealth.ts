@@ -41,9 +41,7 @@ export class SimulatedHealth {
   /** Brings the store up to `nowMs`. Returns the types that changed since the previous call. */
   advanceTo(nowMs: number): TypeId[] {
     this.saveSimulatedEntries(nowMs);
-    this.healthSource.setActivitySummary(
-      computeActivitySummary(this.getEntriesAround(nowMs), nowMs),
-    );
+    this.saveActivitySummary(nowMs);
 
     const typeIds = [...this.changedTypeIds];
     this.changedTypeIds.clear();
@@ -59,8 +57,17 @@ export class SimulatedHealth {
     ];
   }
 
+  private saveActivitySummary(timeMs: number): void {
+    this.healthSource.setActivitySummary(
+      computeActivitySummary(this.getEntriesAround(timeMs), timeMs),
+    );
+  }
+
   private saveSimulatedEntries(nowMs: number): void {
     while (this.nextDay.startMs <= nowMs) {
+      // The previous date keeps the rings of its last instant.
+      this.saveActivitySummary(this.nextDay.startMs - 1);
+
       this.queue.enqueueEntries(simulateDay(this.nextDay));
       this.nextDay = getLocalDay(this.nextDay.startMs, 1);
     }

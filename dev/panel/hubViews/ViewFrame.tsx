@@ -25,7 +25,7 @@ export function ViewFrame({title, viewId, settings}: ViewFrameProps) {
     <iframe
       className="hub-view"
       title={title}
-      height={viewId === 'repair' ? 830 : 160}
+      height={viewId === 'repair' ? 804 : 160}
       src={`${STAND_IN_PATH_PREFIX}/views/${viewId}/?${query}`}
     />
   );

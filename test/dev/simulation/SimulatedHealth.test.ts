@@ -54,6 +54,23 @@ it('reports the types that gain a sample as time passes', () => {
   ]);
 });
 
+it('completes the rings of a day that a skip passes', async () => {
+  const {health, healthSource} = createSimulation();
+  await healthSource.requestReadAuthorization([
+    'HKActivitySummaryTypeIdentifier',
+  ]);
+  health.advanceTo(START_MS);
+
+  health.advanceTo(Date.parse('2027-01-10T07:00'));
+
+  expect(
+    await healthSource.queryActivitySummaries({
+      startDate: '2027-01-09',
+      endDate: '2027-01-09',
+    }),
+  ).toMatchObject([{standHours: {value: 15}}]);
+});
+
 it('counts steps on both the Watch and the iPhone', () => {
   const sourceNames = simulateDay(getLocalDay(START_MS))
     .filter(entry => entry.typeId === 'stepCount')

@@ -61,6 +61,8 @@ export function AppText({
       // Without it, iOS orders mixed text by the device's language instead of the app's.
       style={{writingDirection: direction}}
       maxFontSizeMultiplier={textStyle.maxScale}
+      // Keeps Korean words whole, as system labels do.
+      lineBreakStrategyIOS="hangul-word"
       {...textProps}
     />
   );

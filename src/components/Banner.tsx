@@ -19,7 +19,7 @@ interface BannerProps {
 }
 
 export function Banner({tone, title, remedy, action}: BannerProps) {
-  const {isNarrow, isStacked} = useLayout();
+  const {isStacked} = useLayout();
   const {color, fillClassName} = TONES[tone];
   const className = `flex-row items-center gap-3 rounded-card px-4 py-3 ${fillClassName}`;
   useAnnouncement(title);
@@ -27,20 +27,17 @@ export function Banner({tone, title, remedy, action}: BannerProps) {
   const content = (
     <>
       {!isStacked && <Icon icon={TriangleAlert} color={color} size={22} />}
-      <View
-        className={`flex-1 ${isNarrow ? 'gap-1.5' : 'flex-row items-center gap-3'}`}>
-        <View className={isNarrow ? '' : 'flex-1'}>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
+        <View className="shrink grow basis-56">
           <AppText weight="medium" color={color}>
             {title}
           </AppText>
           <Caption color={color}>{remedy}</Caption>
         </View>
         {action && (
-          <View className={isNarrow ? '' : 'max-w-[36%]'}>
-            <AppText variant="label" weight="semibold" color={color}>
-              {action.label}
-            </AppText>
-          </View>
+          <AppText variant="label" weight="semibold" color={color}>
+            {action.label}
+          </AppText>
         )}
       </View>
     </>

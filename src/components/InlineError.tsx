@@ -17,9 +17,7 @@ export function InlineError({title, remedy}: InlineErrorProps) {
 
   return (
     <View accessible role="alert" className="max-w-full flex-row gap-2">
-      <View className="pt-0.5">
-        <Icon icon={CircleAlert} color="danger" size={16} />
-      </View>
+      <Icon icon={CircleAlert} color="danger" size={16} textVariant="label" />
       <View className="shrink gap-0.5">
         <AppText variant="label" weight="medium" color="danger">
           {title}

@@ -4,6 +4,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useLocale} from '../contexts/LocaleProvider';
+import {useLayout} from '../hooks/useLayout';
 import {Icon} from './Icon';
 import {RowContent, type RowContentProps} from './RowContent';
 import {Touchable} from './Touchable';
@@ -17,12 +18,15 @@ interface ListRowProps extends RowContentProps {
 
 export function ListRow({onPress, control, ...contentProps}: ListRowProps) {
   const {direction} = useLocale();
+  const {isStacked} = useLayout();
 
   if (onPress) {
     return (
       <Touchable className="flex-row items-center gap-2" onPress={onPress}>
         <RowContent {...contentProps} />
-        <Icon icon={direction === 'rtl' ? ChevronLeft : ChevronRight} />
+        <View className={isStacked ? 'absolute inset-x-0 top-3 items-end' : ''}>
+          <Icon icon={direction === 'rtl' ? ChevronLeft : ChevronRight} />
+        </View>
       </Touchable>
     );
   }

@@ -23,9 +23,7 @@ export function Note({
   return (
     <View
       className={`max-w-full flex-row ${isInCard ? 'gap-1.5' : 'gap-2 px-3'}`}>
-      <View className="pt-px">
-        <Icon icon={icon} color={color} size={16} />
-      </View>
+      <Icon icon={icon} color={color} size={16} textVariant="caption" />
       <Caption color={color} className="shrink">
         {text}
       </Caption>

@@ -15,6 +15,8 @@ export interface RowContentProps {
   trailing?: ReactNode;
   /** Keeps `leading` beside the title when the caption is a paragraph. */
   isTopAligned?: boolean;
+  /** On a narrow screen, moves `trailing` beside the caption, so that the title has the full width. */
+  isTrailingWide?: boolean;
 }
 
 /** The layout of every list row. Its parent is a horizontal flex container. */
@@ -26,8 +28,10 @@ export function RowContent({
   leading,
   trailing,
   isTopAligned = false,
+  isTrailingWide = false,
 }: RowContentProps) {
-  const {isStacked} = useLayout();
+  const {isNarrow, isStacked} = useLayout();
+  const isTrailingBelowTitle = isStacked || (isNarrow && isTrailingWide);
   const directionClassName = isStacked ? 'gap-1.5' : 'flex-row gap-3';
   const alignmentClassName =
     isStacked || isTopAligned ? 'items-start' : 'items-center';
@@ -41,12 +45,17 @@ export function RowContent({
           <AppText weight={titleWeight}>{title}</AppText>
           {badge}
         </View>
-        {caption ? <Caption>{caption}</Caption> : null}
-      </View>
-      {trailing ? (
-        <View className={isStacked ? 'max-w-full' : 'max-w-[55%]'}>
-          {trailing}
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          {caption ? <Caption>{caption}</Caption> : null}
+          {trailing && isTrailingBelowTitle ? (
+            <View className={isStacked ? 'max-w-full' : 'max-w-full grow'}>
+              {trailing}
+            </View>
+          ) : null}
         </View>
+      </View>
+      {trailing && !isTrailingBelowTitle ? (
+        <View className="max-w-[55%]">{trailing}</View>
       ) : null}
     </View>
   );

@@ -8,7 +8,7 @@ export function StepNumber({step}: {step: number}) {
   const locale = useLocale();
 
   return (
-    <View className="size-[38px] items-center justify-center rounded-full bg-tint">
+    <View className="min-h-[38px] min-w-[38px] items-center justify-center rounded-full bg-tint">
       <AppText variant="label" weight="semibold" color="link">
         {formatNumber(locale, step)}
       </AppText>

@@ -51,7 +51,7 @@ export function TabBar({
       </View>
       <View
         accessibilityRole="tabbar"
-        className="absolute inset-x-4 flex-row rounded-[40px] border border-separator bg-surface px-2"
+        className="absolute inset-x-3 flex-row rounded-[40px] border border-separator bg-surface px-2"
         style={{bottom, ...FLOATING_SHADOW}}
         onLayout={event =>
           reportHeight?.(bottom + event.nativeEvent.layout.height)

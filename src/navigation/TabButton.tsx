@@ -33,7 +33,7 @@ export function TabButton({options, isSelected, onPress}: TabButtonProps) {
 
   return (
     <Touchable
-      className="min-h-[60px] flex-1 items-center justify-center gap-0.5"
+      className="min-h-[60px] min-w-[18%] shrink grow items-center justify-center gap-0.5"
       aria-selected={isSelected}
       // As in a system tab bar, the label stays small and a long press magnifies it.
       accessibilityShowsLargeContentViewer

@@ -1,4 +1,5 @@
 import {
+  formatCompactDuration,
   formatDuration,
   formatNumber,
   formatRingProgress,
@@ -25,6 +26,16 @@ it.each([
     expected,
   );
 });
+
+it.each([
+  {localeTag: 'en-GB', expected: '1:05'},
+  {localeTag: 'ar-EG', expected: '١:٠٥'},
+])(
+  'pads a compact duration with the zero of $localeTag',
+  ({localeTag, expected}) => {
+    expect(formatCompactDuration(createLocale({localeTag}), 65)).toBe(expected);
+  },
+);
 
 it("writes a ring's progress in the ring's own unit", () => {
   expect(

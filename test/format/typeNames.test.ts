@@ -1,6 +1,6 @@
 import {DATA_TYPES} from '../../protocol/catalog';
+import {normalizeSearchText} from '../../protocol/normalizeSearchText';
 import {createTypeSearch} from '../../src/lib/catalog/createTypeSearch';
-import {normalizeSearchText} from '../../src/lib/catalog/normalizeSearchText';
 import {sortTypesByName} from '../../src/lib/catalog/sortTypesByName';
 import {formatTypeList} from '../../src/lib/format/formatTypeList';
 import {createLocale} from './createLocale';

@@ -49,6 +49,15 @@ it('sends a newly enabled type at once', async () => {
   expect(screen.getByText('2 types shared')).toBeOnTheScreen();
 });
 
+it('lists a newly enabled type on Home', async () => {
+  await renderHeartCategory();
+  await setSwitch('Resting heart rate', true);
+
+  await pressButton('Home');
+
+  expect(screen.getByText('54 bpm')).toBeOnTheScreen();
+});
+
 it('clears a disabled type on the hub', async () => {
   const app = await renderHeartCategory();
 

@@ -77,6 +77,19 @@ it('renders only the row, its category header and the counts when a type is enab
   ]);
 });
 
+it("does not render Home's hidden list when a type is toggled", async () => {
+  await renderEditorWithEveryType();
+  await pressButton('Heart');
+  const sectionTitle = screen.getByText('Latest values sent', {
+    includeHiddenElements: true,
+  });
+  const previousProps = sectionTitle.props;
+
+  await setSwitch('Resting heart rate', false);
+
+  expect(sectionTitle.props).toBe(previousProps);
+});
+
 it('renders nothing when a minute passes', async () => {
   const app = await renderEditorWithEveryType();
   await pressButton('Heart');

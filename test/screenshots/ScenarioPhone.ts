@@ -1,5 +1,6 @@
 import {TEST_SYNC_URL} from '../../dev/hub/testSyncUrl';
 import {SimulatedHealth} from '../../dev/simulation/SimulatedHealth';
+import {simulateRun} from '../../dev/simulation/simulateRun';
 import type {TypeId} from '../../protocol/catalog';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../protocol/durations';
 import {startApp, type AppRuntime} from '../../src/store/startApp';
@@ -16,6 +17,11 @@ import {flushPromises} from '../fakes/FakeClock';
 const CAPTURE_TIME_MS = Date.parse('2027-01-09T09:41');
 const LAST_SYNC_TIME_MS = CAPTURE_TIME_MS - 2 * MINUTE_MS;
 const RETRY_DURATION_MS = 10 * SECOND_MS;
+
+const MORNING_RUN = {
+  startMs: Date.parse('2027-01-09T08:30'),
+  endMs: Date.parse('2027-01-09T09:01'),
+};
 
 const TYPICAL_TYPE_IDS: TypeId[] = [
   'activityRings',
@@ -63,6 +69,7 @@ export class ScenarioPhone {
   }
 
   async completeSetup(typeIds = TYPICAL_TYPE_IDS): Promise<void> {
+    this.health.addEntries(simulateRun(MORNING_RUN));
     await this.completeSetupAt(LAST_SYNC_TIME_MS, typeIds);
     this.services.clock.setTime(CAPTURE_TIME_MS);
   }

@@ -1,5 +1,6 @@
 import {expect, test, type Page} from '@playwright/test';
 
+import {findClippedTexts, findDividedWords} from './findLayoutDefects';
 import {SCENARIOS} from './scenarios';
 import {ScenarioUser} from './ScenarioUser';
 
@@ -30,23 +31,7 @@ function scrollDown(page: Page): Promise<boolean> {
   });
 }
 
-/** Returns the texts that are truncated or extend past the side of the screen. */
-function findClippedTexts(page: Page): Promise<string[]> {
-  return page.locator('div[dir]:visible').evaluateAll(elements =>
-    elements
-      .filter(element => {
-        const {left, right} = element.getBoundingClientRect();
-        return (
-          left < 0 ||
-          right > innerWidth ||
-          element.scrollWidth > element.clientWidth + 1
-        );
-      })
-      .map(element => element.textContent),
-  );
-}
-
-async function captureColorSchemes(
+async function captureAndCheckScreen(
   page: Page,
   fileName: string,
 ): Promise<void> {
@@ -64,7 +49,13 @@ async function captureColorSchemes(
       animations: 'disabled',
     });
   }
-  expect.soft(await findClippedTexts(page)).toEqual([]);
+
+  const texts = page.locator('div[dir]:visible');
+  expect.soft(await texts.evaluateAll(findClippedTexts)).toEqual([]);
+  // In large text a single word can be wider than the screen.
+  if (textScale === '1') {
+    expect.soft(await texts.evaluateAll(findDividedWords)).toEqual([]);
+  }
 }
 
 test.use({
@@ -89,13 +80,13 @@ for (const [name, scenario] of Object.entries(SCENARIOS)) {
     await page.locator('.system-bars').waitFor();
     await act?.(new ScenarioUser(page, language));
 
-    await captureColorSchemes(page, name);
+    await captureAndCheckScreen(page, name);
     for (
       let pageNumber = 2;
       pageNumber <= pageCount && (await scrollDown(page));
       pageNumber++
     ) {
-      await captureColorSchemes(page, `${name}.page${pageNumber}`);
+      await captureAndCheckScreen(page, `${name}.page${pageNumber}`);
     }
 
     expect(errors.filter(error => !error.includes(expectedError))).toEqual([]);

@@ -12,8 +12,7 @@ const phone = new ScenarioPhone();
 const {appearance, dialogs, locale} = phone.services;
 
 locale.languageTags = [parameters.get('language')];
-dialogs.confirmDestructiveAction = options =>
-  showAlert(options, appearance.getColorScheme());
+dialogs.confirmDestructiveAction = options => showAlert(options, 'light dark');
 matchMedia('(prefers-color-scheme: dark)').addEventListener('change', event =>
   appearance.setDeviceColorScheme(event.matches ? 'dark' : 'light'),
 );

@@ -1,6 +1,6 @@
 import {getDataType, type TypeId} from '../../../protocol/catalog';
+import {normalizeSearchText} from '../../../protocol/normalizeSearchText';
 import type {DisplayLocale} from '../format/DisplayLocale';
-import {normalizeSearchText} from './normalizeSearchText';
 import {sortTypesByName} from './sortTypesByName';
 
 /**

@@ -95,7 +95,7 @@ function describeWorkout(
   return {
     title: locale.labels.getValueName('workout', workout.value),
     quantity: formatDuration(locale, Math.round(durationMinutes)),
-    caption: joinPhrases(phrases),
+    caption: joinPhrases(locale.t, phrases),
   };
 }
 

@@ -10,6 +10,7 @@ export function formatTypeList(
   typeIds: readonly TypeId[],
 ): string {
   const types = joinPhrases(
+    t,
     typeIds.slice(0, MAX_NAME_COUNT).map(typeId => labels.getTypeName(typeId)),
   );
   const remaining = typeIds.length - MAX_NAME_COUNT;

@@ -1,6 +1,6 @@
-export const PHRASE_SEPARATOR = ' · ';
+import type {TFunction} from 'i18next';
 
-/** Joins with a separator that suits every language. Hermes has no `Intl.ListFormat`. */
-export function joinPhrases(phrases: readonly string[]): string {
-  return phrases.join(PHRASE_SEPARATOR);
+/** The separator is translated, because a middle dot resembles the Arabic-Indic zero. */
+export function joinPhrases(t: TFunction, phrases: readonly string[]): string {
+  return phrases.join(t('common:phraseSeparator'));
 }

@@ -52,6 +52,20 @@ export function formatDuration(
     : [hoursPart, formatAmount(locale, minutes, 'minutes')];
 }
 
+/** Returns `1:05` for 65 minutes, for places where units do not fit. */
+export function formatCompactDuration(
+  locale: DisplayLocale,
+  totalMinutes: number,
+): string {
+  const {hours, minutes} = splitMinutes(totalMinutes);
+  const paddedMinutes = formatNumber(locale, minutes).padStart(
+    2,
+    formatNumber(locale, 0),
+  );
+
+  return `${formatNumber(locale, hours)}:${paddedMinutes}`;
+}
+
 export function joinQuantityParts(parts: readonly QuantityPart[]): string {
   return parts.map(({amount, unit}) => `${amount} ${unit}`.trim()).join(' ');
 }

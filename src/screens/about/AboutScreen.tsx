@@ -16,6 +16,12 @@ import {ScrollContent} from '../../components/ScrollContent';
 import {StackHeader} from '../../components/StackHeader';
 import {ILLUSTRATION_COLORS} from '../../themes/illustrationColors';
 
+const TOPICS = [
+  {id: 'readOnly', icon: Eye, color: ILLUSTRATION_COLORS.blue},
+  {id: 'privacy', icon: ShieldCheck, color: ILLUSTRATION_COLORS.green},
+  {id: 'timing', icon: Clock, color: ILLUSTRATION_COLORS.indigo},
+] as const;
+
 export function AboutScreen() {
   const {t} = useTranslation();
 
@@ -31,24 +37,15 @@ export function AboutScreen() {
           <Caption>{t('settings:about.version', {version})}</Caption>
         </View>
         <RowGroup>
-          <InfoRow
-            icon={Eye}
-            color={ILLUSTRATION_COLORS.blue}
-            title={t('settings:about.readOnly.title')}
-            text={t('settings:about.readOnly.text')}
-          />
-          <InfoRow
-            icon={ShieldCheck}
-            color={ILLUSTRATION_COLORS.green}
-            title={t('settings:about.privacy.title')}
-            text={t('settings:about.privacy.text')}
-          />
-          <InfoRow
-            icon={Clock}
-            color={ILLUSTRATION_COLORS.indigo}
-            title={t('settings:about.timing.title')}
-            text={t('settings:about.timing.text')}
-          />
+          {TOPICS.map(({id, icon, color}) => (
+            <InfoRow
+              key={id}
+              icon={icon}
+              color={color}
+              title={t(`settings:about.${id}.title`)}
+              text={t(`settings:about.${id}.text`)}
+            />
+          ))}
           <InfoRow
             icon={BriefcaseMedical}
             color={ILLUSTRATION_COLORS.red}

@@ -29,7 +29,7 @@ export function useTypeStatus(typeId: TypeId): TypeStatus | null {
   if (!reason) {
     return (
       description && {
-        text: joinPhrases([
+        text: joinPhrases(t, [
           joinQuantityParts(description.quantity),
           description.caption,
         ]),

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useMemo} from 'react';
 
 import type {TypeId} from '../../../protocol/catalog';
@@ -15,8 +16,15 @@ import {selectEnabledTypeIds} from '../../store/selectors';
 export type ValueListRow = SectionRow<ValueSectionId, TypeId>;
 
 export function useValueRows(): ValueListRow[] {
-  const typeIds = useAppSelector(selectEnabledTypeIds);
-  const latestValues = useAppSelector(state => state.latestValues);
+  // Home stays mounted behind Data, where each toggle would otherwise sort every value again.
+  const isFocused = useIsFocused();
+  const canKeepValue = (previous: unknown, next: unknown) =>
+    !isFocused || previous === next;
+  const typeIds = useAppSelector(selectEnabledTypeIds, canKeepValue);
+  const latestValues = useAppSelector(
+    state => state.latestValues,
+    canKeepValue,
+  );
 
   return useMemo(
     () =>

@@ -13,7 +13,11 @@ function FactRow({title, value}: {title: string; value: string}) {
   return (
     <ListRow
       title={title}
-      trailing={<AppText color="muted">{value}</AppText>}
+      trailing={
+        <AppText color="muted" align="end">
+          {value}
+        </AppText>
+      }
     />
   );
 }

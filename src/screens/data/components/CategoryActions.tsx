@@ -22,7 +22,7 @@ function PillButton({
 }: PillButtonProps) {
   return (
     <Touchable
-      className={`min-h-11 min-w-11 grow justify-center ${isDisabled ? 'opacity-40' : ''}`}
+      className={`min-h-11 min-w-11 justify-center ${isDisabled ? 'opacity-40' : ''}`}
       aria-label={accessibilityLabel}
       disabled={isDisabled}
       onPress={onPress}>
@@ -47,7 +47,7 @@ export function CategoryActions({group, enabledCount}: CategoryActionsProps) {
   const category = labels.getCategoryName(group.category);
 
   return (
-    <View className="flex-row gap-1.5">
+    <View className="max-w-full flex-row flex-wrap gap-x-1.5 py-1">
       <PillButton
         label={t('data:category.all')}
         accessibilityLabel={t('data:category.allLabel', {category})}

@@ -34,46 +34,45 @@ export const CategoryHeader = memo(function CategoryHeader({
   const enabledCount = useAppSelector(
     state => typeIds.filter(typeId => typeId in state.selections).length,
   );
-  const actions = isExpanded && (
-    <CategoryActions group={group} enabledCount={enabledCount} />
-  );
 
   return (
     <View className="pt-2.5">
       <CardSegment isFirst isLast={!isExpanded}>
-        <View className="flex-row items-center">
-          <Touchable
-            className="flex-1 flex-row"
-            aria-expanded={isExpanded}
-            onPress={() => onToggle(category)}>
-            <RowContent
-              leading={
-                <IconTile
-                  icon={CATEGORY_ICONS[category]}
-                  color={CATEGORY_COLORS[category]}
-                />
-              }
-              title={labels.getCategoryName(category)}
-              titleWeight="medium"
-              caption={t('data:category.shared', {
-                enabled: enabledCount,
-                total: typeIds.length,
-              })}
-            />
-          </Touchable>
-          {!isNarrow && actions}
+        <View className="flex-row items-start">
+          {/* The actions wrap below the name if they leave it less than its basis. */}
+          <View className="flex-1 flex-row flex-wrap items-center">
+            <Touchable
+              className={`grow flex-row ${isNarrow ? 'basis-full' : 'basis-44'}`}
+              aria-expanded={isExpanded}
+              onPress={() => onToggle(category)}>
+              <RowContent
+                leading={
+                  <IconTile
+                    icon={CATEGORY_ICONS[category]}
+                    color={CATEGORY_COLORS[category]}
+                  />
+                }
+                title={labels.getCategoryName(category)}
+                titleWeight="medium"
+                caption={t('data:category.shared', {
+                  enabled: enabledCount,
+                  total: typeIds.length,
+                })}
+              />
+            </Touchable>
+            {isExpanded && (
+              <CategoryActions group={group} enabledCount={enabledCount} />
+            )}
+          </View>
           <Touchable
             aria-hidden
             accessible={false}
-            className="-me-3 w-11 items-center justify-center self-stretch"
+            className="-me-3 h-16 w-11 items-center justify-center"
             onPress={() => onToggle(category)}>
             {/* The key keeps a recycled row from animating out of another category's state. */}
             <DisclosureChevron key={category} isExpanded={isExpanded} />
           </Touchable>
         </View>
-        {isNarrow && actions && (
-          <View className="-mt-1.5 pb-1.5">{actions}</View>
-        )}
       </CardSegment>
     </View>
   );

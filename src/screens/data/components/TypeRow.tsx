@@ -15,7 +15,7 @@ import {Touchable} from '../../../components/Touchable';
 import {TypeIconTile} from '../../../components/TypeIconTile';
 import {useLocale} from '../../../contexts/LocaleProvider';
 import {useAppDispatch, useAppSelector} from '../../../hooks/storeHooks';
-import {PHRASE_SEPARATOR} from '../../../lib/format/joinPhrases';
+import {useLayout} from '../../../hooks/useLayout';
 import {disableTypes, enableTypes} from '../../../store/thunks/typeSelection';
 import {useTypeStatus} from '../useTypeStatus';
 
@@ -32,6 +32,7 @@ export const TypeRow = memo(function TypeRow({
 }: TypeRowProps) {
   const {t} = useTranslation();
   const {labels} = useLocale();
+  const {isNarrow} = useLayout();
   const dispatch = useAppDispatch();
   const isEnabled = useAppSelector(state => typeId in state.selections);
   const status = useTypeStatus(typeId);
@@ -40,7 +41,7 @@ export const TypeRow = memo(function TypeRow({
   const categoryName = isSearchResult && labels.getCategoryName(category);
   const contentProps = {
     title: labels.getTypeName(typeId),
-    leading: isSearchResult && <TypeIconTile typeId={typeId} />,
+    leading: isSearchResult && !isNarrow && <TypeIconTile typeId={typeId} />,
     badge: live && <Badge isSmall tone="success" label={t('data:live')} />,
   };
 
@@ -61,7 +62,7 @@ export const TypeRow = memo(function TypeRow({
               caption={
                 <>
                   <Caption color="warning">{status.text}</Caption>
-                  {PHRASE_SEPARATOR}
+                  {t('common:phraseSeparator')}
                   <Caption color="link" weight="medium">
                     {status.remedy.label}
                   </Caption>

@@ -13,7 +13,6 @@ import {ListRow} from '../../../components/ListRow';
 import {StatusIcon} from '../../../components/StatusIcon';
 import {useLocale} from '../../../contexts/LocaleProvider';
 import {formatTime} from '../../../lib/format/dates';
-import {PHRASE_SEPARATOR} from '../../../lib/format/joinPhrases';
 import {describeAttempt} from '../../../lib/history/describeAttempt';
 import {formatAttemptResult} from '../../../lib/history/formatAttemptResult';
 import type {SyncAttempt} from '../../../lib/sync/SyncAttempt';
@@ -57,7 +56,7 @@ export const AttemptRow = memo(function AttemptRow({
         caption={
           <>
             {t(`history:trigger.${attempt.trigger}`)}
-            {problem && PHRASE_SEPARATOR}
+            {problem && t('common:phraseSeparator')}
             {problem && <Caption color={problem.color}>{problem.text}</Caption>}
           </>
         }

@@ -39,7 +39,7 @@ export function GoalsCard({rings, isWide}: GoalsCardProps) {
       {isWide ? (
         <View className="flex-row gap-1">
           {goals.map(({ringId, ring, name, progress}) => (
-            <View key={ringId} className="flex-1 items-center">
+            <View key={ringId} className="min-w-[30%] shrink grow items-center">
               <GoalCircle ringId={ringId} ring={ring} size={66} />
               <Caption align="center" className="pt-2">
                 {name}

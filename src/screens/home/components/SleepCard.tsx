@@ -8,13 +8,20 @@ import {useToday} from '../../../contexts/TimeProvider';
 import {formatTime} from '../../../lib/format/dates';
 import {describeValue} from '../../../lib/format/describeValue';
 import {
+  formatCompactDuration,
   formatDuration,
   joinQuantityParts,
 } from '../../../lib/format/quantities';
 import {LegendRow} from './LegendRow';
 import {SummaryCard} from './SummaryCard';
 
-export function SleepCard({sleep}: {sleep: SleepSummary}) {
+interface SleepCardProps {
+  sleep: SleepSummary;
+  /** There is room for durations with their units. */
+  isWide: boolean;
+}
+
+export function SleepCard({sleep, isWide}: SleepCardProps) {
   const {t} = useTranslation();
   const locale = useLocale();
   const today = useToday();
@@ -26,7 +33,9 @@ export function SleepCard({sleep}: {sleep: SleepSummary}) {
     .join(' – ');
   const stages = SLEEP_STAGES.filter(stage => sleep.stages[stage] > 0);
   const formatMinutes = (minutes: number) =>
-    joinQuantityParts(formatDuration(locale, minutes));
+    isWide
+      ? joinQuantityParts(formatDuration(locale, minutes))
+      : formatCompactDuration(locale, minutes);
 
   return (
     <SummaryCard

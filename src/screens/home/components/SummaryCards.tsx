@@ -15,20 +15,19 @@ export function SummaryCards() {
     return null;
   }
 
-  const columnClassName = isNarrow ? '' : 'flex-1';
+  const isSideBySide = Boolean(sleep && rings) && !isNarrow;
+  const columnClassName = isSideBySide ? 'flex-1' : '';
+
   return (
-    <View className={`gap-2.5 ${isNarrow ? '' : 'flex-row'}`}>
+    <View className={`gap-2.5 ${isSideBySide ? 'flex-row' : ''}`}>
       {sleep && (
         <View className={columnClassName}>
-          <SleepCard sleep={sleep} />
+          <SleepCard sleep={sleep} isWide={!isSideBySide} />
         </View>
       )}
       {rings?.type === 'activityRings' && (
         <View className={columnClassName}>
-          <GoalsCard
-            rings={rings}
-            isWide={(isNarrow || !sleep) && !isStacked}
-          />
+          <GoalsCard rings={rings} isWide={!isSideBySide && !isStacked} />
         </View>
       )}
     </View>

@@ -37,7 +37,7 @@ export function SyncStatusCard() {
   const locale = useLocale();
   const nowMs = useNowMs();
   const navigation = useAppNavigation();
-  const {isStacked} = useLayout();
+  const {isNarrow} = useLayout();
   const {isRunning, startSync} = useManualSync();
   const {connectionState, intervalMinutes, lastSuccessAtMs} = useAppSelector(
     state => state.config,
@@ -49,7 +49,7 @@ export function SyncStatusCard() {
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        {!isStacked && <Logo size={44} />}
+        {!isNarrow && <Logo size={44} />}
         <View accessible className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <AppText variant="heading" weight="medium">

@@ -65,6 +65,7 @@ export const ValueRow = memo(function ValueRow({
           leading={<TypeIconTile typeId={typeId} />}
           title={description.title}
           caption={description.caption}
+          isTrailingWide
           trailing={
             <QuantityText
               parts={description.quantity}

@@ -7,8 +7,6 @@ import {createFlowCards} from './createFlowCards';
 import {createWidgets} from './createWidgets';
 import {localizeKey, localizeText} from './localizeText';
 
-export type Manifest = ReturnType<typeof createManifest>;
-
 /** Creates the content of `app.json` from the catalog, the Flow cards and `locales/`. */
 export function createManifest() {
   return {

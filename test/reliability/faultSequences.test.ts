@@ -73,6 +73,19 @@ function expectSyncUrlOnlyInKeychain({hub, services, state}) {
   expect(texts).not.toContain(hub.token);
 }
 
+/** A full sync hides a missed change. This deletes a sample, syncs as usual, and repeats an old request. */
+async function simulateLateChanges(simulation) {
+  const steps = [
+    {kind: 'deleteSample', index: 0},
+    {kind: 'sync', trigger: 'interval'},
+    {kind: 'repeatRequest', index: 2},
+  ];
+
+  for (const step of steps) {
+    await simulation.runStep(() => STEPS[step.kind].apply(simulation, step));
+  }
+}
+
 beforeEach(() => {
   // Without redux-persist's timer, state reaches storage only where the app flushes it.
   jest.useFakeTimers({
@@ -110,6 +123,9 @@ it(
         expectNoMissedWorkoutFlow(simulation);
         expect(simulation.leakedTypeIds).toEqual([]);
         expectSyncUrlOnlyInKeychain(simulation);
+
+        await simulateLateChanges(simulation);
+        expectHubEqualsHealthStore(simulation);
 
         const triggerIds = await simulateActiveMorning(simulation);
         expect(triggerIds.sort()).toEqual([

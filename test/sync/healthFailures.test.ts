@@ -46,6 +46,17 @@ describe('a failing type', () => {
     expect(payload.values).toMatchObject([{type: 'bodyMass'}]);
   });
 
+  it('does not stop the others if its permission was never requested', async () => {
+    const app = await launchAppWithNewSamples();
+    app.healthSource.requestedIdentifiers.delete(
+      'HKQuantityTypeIdentifierStepCount',
+    );
+
+    const {payload} = await runSyncToEnd(app);
+
+    expect(payload.values).toMatchObject([{type: 'bodyMass'}]);
+  });
+
   it('is named in the attempt', async () => {
     const app = await launchAppWithNewSamples();
     app.healthSource.failingTypeIds.add('stepCount');

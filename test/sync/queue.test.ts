@@ -5,7 +5,12 @@ import {requestSync} from '../../src/store/thunks/requestSync';
 import {disableTypes} from '../../src/store/thunks/typeSelection';
 import {flushPromises} from '../fakes/FakeClock';
 import {createSample} from '../support/samples';
-import {launchConnectedApp, runSyncToEnd, SYNC_URL} from '../support/testApp';
+import {
+  launchConnectedApp,
+  relaunchApp,
+  runSyncToEnd,
+  SYNC_URL,
+} from '../support/testApp';
 
 /** Starts a sync of a new weight whose first request gets `mode`. */
 async function startSync(mode) {
@@ -115,5 +120,20 @@ describe('aborting a run', () => {
       values: [],
       clearedTypes: ['bodyMass'],
     });
+  });
+});
+
+describe('a process that is killed during a request', () => {
+  // Without redux-persist's timer, state reaches storage only where the app flushes it.
+  beforeEach(() => jest.useFakeTimers({doNotFake: ['setImmediate']}));
+  afterEach(() => jest.useRealTimers());
+
+  it('still clears a type that the request may have delivered', async () => {
+    const {app: killedApp} = await startSync('hang');
+    const app = await relaunchApp(killedApp);
+
+    await app.store.dispatch(disableTypes(['bodyMass']));
+
+    expect(app.hubClient.payloads.at(-1).clearedTypes).toEqual(['bodyMass']);
   });
 });

@@ -4,11 +4,9 @@ import {getRingPercent, getRingUnitLabelId} from '../../protocol/rings';
 import {getMetric} from '../metrics';
 import {RING_ICONS} from '../metrics/ringMetrics';
 import type {Localizer, Quantity} from '../text/Localizer';
-import {
-  createHeading,
-  createNoDataContent,
-  type WidgetContext,
-} from './WidgetContext';
+import {createHeading} from './createHeading';
+import {createNoDataContent} from './createNoDataContent';
+import type {WidgetContext} from './WidgetContext';
 import type {WidgetBody} from './WidgetModel';
 
 function formatProgress(ring: Ring, localizer: Localizer): Quantity {

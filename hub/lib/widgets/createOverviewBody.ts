@@ -1,11 +1,9 @@
 import {formatMetricValue} from '../metrics/formatMetricValue';
-import {
-  createHeading,
-  createNoDataContent,
-  formatReadingAge,
-  getShownMetrics,
-  type WidgetContext,
-} from './WidgetContext';
+import {createHeading} from './createHeading';
+import {createNoDataContent} from './createNoDataContent';
+import {formatReadingAge} from './formatReadingAge';
+import {getShownMetrics} from './getShownMetrics';
+import type {WidgetContext} from './WidgetContext';
 import type {OverviewRow, WidgetBody} from './WidgetModel';
 import {METRIC_SETTING_IDS} from './widgetSettings';
 

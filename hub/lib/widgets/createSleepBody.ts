@@ -4,11 +4,9 @@ import {getMetric} from '../metrics';
 import {isToday} from '../state/phoneTime';
 import {joinQuantities} from '../text/Localizer';
 import {createWeekChart} from './createWeekChart';
-import {
-  createHeading,
-  createNoDataContent,
-  type WidgetContext,
-} from './WidgetContext';
+import {createHeading} from './createHeading';
+import {createNoDataContent} from './createNoDataContent';
+import type {WidgetContext} from './WidgetContext';
 import type {WidgetBody} from './WidgetModel';
 
 export function createSleepBody(context: WidgetContext): WidgetBody {

@@ -1,13 +1,11 @@
 import {getMetric} from '../metrics';
 import {formatMetricValue} from '../metrics/formatMetricValue';
 import {createWeekChart} from './createWeekChart';
-import {
-  createHeading,
-  createNoDataContent,
-  formatReadingAge,
-  getShownMetrics,
-  type WidgetContext,
-} from './WidgetContext';
+import {createHeading} from './createHeading';
+import {createNoDataContent} from './createNoDataContent';
+import {formatReadingAge} from './formatReadingAge';
+import {getShownMetrics} from './getShownMetrics';
+import type {WidgetContext} from './WidgetContext';
 import type {WidgetBody} from './WidgetModel';
 
 export function createValueBody(context: WidgetContext): WidgetBody {

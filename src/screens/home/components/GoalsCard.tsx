@@ -52,7 +52,7 @@ export function GoalsCard({rings, isWide}: GoalsCardProps) {
         </View>
       ) : (
         <>
-          <View className="flex-row gap-1">
+          <View className="max-w-44 flex-row justify-between">
             {goals.map(({ringId, ring}) => (
               <GoalCircle key={ringId} ringId={ringId} ring={ring} size={43} />
             ))}

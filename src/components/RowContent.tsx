@@ -48,7 +48,8 @@ export function RowContent({
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
           {caption ? <Caption>{caption}</Caption> : null}
           {trailing && isTrailingBelowTitle ? (
-            <View className={isStacked ? 'max-w-full' : 'max-w-full grow'}>
+            <View
+              className={isStacked ? 'w-full items-start' : 'max-w-full grow'}>
               {trailing}
             </View>
           ) : null}

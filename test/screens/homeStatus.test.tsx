@@ -177,3 +177,12 @@ describe('banners', () => {
     },
   );
 });
+
+it('says why a manual sync was skipped', async () => {
+  const app = await renderConnectedApp();
+  app.healthSource.isLocked = true;
+
+  await pressButton('Sync now');
+
+  expect(screen.getByText('iPhone was locked')).toBeOnTheScreen();
+});

@@ -16,6 +16,8 @@ export function useManualSync() {
   function reportResult(attempt: SyncAttempt | null): void {
     if (attempt?.errorCode === 'offline') {
       showToast('offline', t('home:toast.offline'));
+    } else if (attempt?.result === 'skipped') {
+      showToast('failure', t(`errors:skip.${attempt.errorCode}.title`));
     } else if (attempt?.result === 'ok') {
       const count = attempt.valueCount;
       showToast(

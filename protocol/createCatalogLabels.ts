@@ -11,6 +11,8 @@ export interface CatalogLabels {
   getSleepStageName(stage: SleepStage): string;
   /** Returns the unit in the plural form that follows `amount`; empty if `unitLabelId` is null. */
   getUnitLabel(unitLabelId: UnitLabelId | null, amount: number): string;
+  /** True for a symbol such as `kg`; false for a counted noun such as `steps`, and for no unit. */
+  isUnitSymbol(unitLabelId: UnitLabelId | null): boolean;
   /** Names a category value or workout activity. One from a newer release gets a generic name. */
   getValueName(typeId: TypeId, value: string): string;
 }
@@ -34,6 +36,9 @@ export function createCatalogLabels(language: Language): CatalogLabels {
       }
       return label[pluralRules.select(amount)] ?? label.other;
     },
+
+    isUnitSymbol: unitLabelId =>
+      unitLabelId !== null && typeof names.units[unitLabelId] === 'string',
 
     getValueName(typeId, value) {
       if (typeId === 'workout') {

@@ -1,21 +1,12 @@
-import {existsSync, readFileSync} from 'node:fs';
+import {readFileSync} from 'node:fs';
 import path from 'node:path';
 
 import type {Translate} from '../lib/text/Translate';
-import {LANGUAGES, type Language} from '../protocol/languages';
+import type {Language} from '../protocol/languages';
 
 interface TextTree {
   [key: string]: string | TextTree;
 }
-
-function getLocalePath(language: Language): string {
-  return path.join(__dirname, '../locales', `${language}.json`);
-}
-
-/** The languages that have a file in `locales/`. */
-export const TRANSLATED_LANGUAGES = LANGUAGES.filter(language =>
-  existsSync(getLocalePath(language)),
-);
 
 function flattenTexts(tree: TextTree, prefix = ''): [string, string][] {
   return Object.entries(tree).flatMap(([key, node]): [string, string][] =>
@@ -25,19 +16,17 @@ function flattenTexts(tree: TextTree, prefix = ''): [string, string][] {
   );
 }
 
-/** Returns the texts of `language` by their dotted keys; none if it has no file. */
+/** Returns the texts of `language` by their dotted keys. */
 export function readTexts(language: Language): Record<string, string> {
-  if (!TRANSLATED_LANGUAGES.includes(language)) {
-    return {};
-  }
+  const localePath = path.join(__dirname, '../locales', `${language}.json`);
+  const json = readFileSync(localePath, 'utf8');
 
-  const json = readFileSync(getLocalePath(language), 'utf8');
   return Object.fromEntries(flattenTexts(JSON.parse(json) as TextTree));
 }
 
-/** Does outside Homey what `homey.__` does on it, including the fallback to English. */
+/** Does outside Homey what `homey.__` does on it. */
 export function createTranslator(language: Language): Translate {
-  const texts = {...readTexts('en'), ...readTexts(language)};
+  const texts = readTexts(language);
 
   return (key, tags = {}) =>
     (texts[key] ?? key).replace(

@@ -4,6 +4,7 @@ import {
   WIDGET_IDS,
   type WidgetId,
 } from '../lib/widgets/widgetSettings';
+import {formatNumber} from '../protocol/quantities';
 import {localizeKey, localizeText} from './localizeText';
 
 function createMetricTitle(settingIndex: number, settingCount: number) {
@@ -13,7 +14,7 @@ function createMetricTitle(settingIndex: number, settingCount: number) {
 
   return localizeText(localizer =>
     localizer.translate('widgets.settings.numberedMetric', {
-      number: localizer.formatNumber(settingIndex + 1),
+      number: formatNumber(localizer, settingIndex + 1),
     }),
   );
 }

@@ -1,8 +1,9 @@
 import {Localizer} from '../lib/text/Localizer';
 import type {TextKey} from '../lib/text/Translate';
-import {createTranslator, TRANSLATED_LANGUAGES} from './createTranslator';
+import {LANGUAGES} from '../protocol/languages';
+import {createTranslator} from './createTranslator';
 
-const LOCALIZERS = TRANSLATED_LANGUAGES.map(language => ({
+const LOCALIZERS = LANGUAGES.map(language => ({
   language,
   localizer: new Localizer(language, createTranslator(language)),
 }));

@@ -1,6 +1,6 @@
 import {Fragment} from 'react';
 
-import type {QuantityPart} from '../lib/format/quantities';
+import {getUnitSeparator, type QuantityPart} from '../../protocol/quantities';
 import {AppText, type AppTextProps} from './AppText';
 import {Caption} from './Caption';
 
@@ -20,7 +20,9 @@ export function QuantityText({
         <Fragment key={unit}>
           {index > 0 && ' '}
           {amount}
-          {unit !== '' && <Caption align={align}> {unit}</Caption>}
+          {unit !== '' && (
+            <Caption align={align}>{getUnitSeparator(unit) + unit}</Caption>
+          )}
         </Fragment>
       ))}
     </AppText>

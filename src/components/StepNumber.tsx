@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
+import {formatNumber} from '../../protocol/quantities';
 import {useLocale} from '../contexts/LocaleProvider';
-import {formatNumber} from '../lib/format/quantities';
 import {AppText} from './AppText';
 
 export function StepNumber({step}: {step: number}) {

@@ -16,7 +16,7 @@ import {RUSSIAN_RESOURCES} from './locales/ru';
 import {SWEDISH_RESOURCES} from './locales/sv';
 
 // Each import is read only inside a function, so Metro evaluates a language on its first use.
-const RESOURCE_LOADERS: Partial<Record<Language, () => ResourceLanguage>> = {
+const RESOURCE_LOADERS: Record<Language, () => ResourceLanguage> = {
   en: () => ENGLISH_RESOURCES,
   nl: () => DUTCH_RESOURCES,
   de: () => GERMAN_RESOURCES,
@@ -32,7 +32,7 @@ const RESOURCE_LOADERS: Partial<Record<Language, () => ResourceLanguage>> = {
   ar: () => ARABIC_RESOURCES,
 };
 
-/** Returns the namespaces of `language`; none if it has no translation. */
+/** Returns the namespaces of `language`. */
 export function loadResources(language: Language): ResourceLanguage {
-  return RESOURCE_LOADERS[language]?.() ?? {};
+  return RESOURCE_LOADERS[language]();
 }

@@ -1,5 +1,5 @@
+import {joinQuantityParts} from '../../protocol/quantities';
 import {describeValue} from '../../src/lib/format/describeValue';
-import {joinQuantityParts} from '../../src/lib/format/quantities';
 import {createLocale} from './createLocale';
 
 const TODAY = '2027-01-09';

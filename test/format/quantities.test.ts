@@ -1,10 +1,11 @@
+import {createCatalogLabels} from '../../protocol/createCatalogLabels';
 import {
   formatCompactDuration,
   formatDuration,
   formatNumber,
-  formatRingProgress,
   joinQuantityParts,
-} from '../../src/lib/format/quantities';
+} from '../../protocol/quantities';
+import {formatRingProgress} from '../../src/lib/format/formatRingProgress';
 import {createLocale} from './createLocale';
 
 it.each([
@@ -36,6 +37,12 @@ it.each([
     expect(formatCompactDuration(createLocale({localeTag}), 65)).toBe(expected);
   },
 );
+
+it('attaches Korean units to their numbers', () => {
+  const locale = {localeTag: 'ko', labels: createCatalogLabels('ko')};
+
+  expect(joinQuantityParts(formatDuration(locale, 462))).toBe('7시간 42분');
+});
 
 it("writes a ring's progress in the ring's own unit", () => {
   expect(

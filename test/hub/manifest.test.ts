@@ -1,8 +1,6 @@
 import {createManifest} from '../../hub/manifest/createManifest';
-import {
-  readTexts,
-  TRANSLATED_LANGUAGES,
-} from '../../hub/manifest/createTranslator';
+import {readTexts} from '../../hub/manifest/createTranslator';
+import {LANGUAGES} from '../../protocol/languages';
 import {createFullPayload} from './support/createFullPayload';
 import {startTestHub} from './support/TestHub';
 
@@ -57,7 +55,7 @@ it("names each of a card's arguments in its formatted title", () => {
   }
 });
 
-it.each(TRANSLATED_LANGUAGES)(
+it.each(LANGUAGES)(
   'has the English keys and placeholders in locale %s',
   language => {
     const getPlaceholders = texts =>

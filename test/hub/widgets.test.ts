@@ -157,7 +157,7 @@ describe('sleep', () => {
 
     expect(getModel('sleep')).toMatchObject({
       heading: {title: 'Sleep'},
-      content: {caption: '23:00 – 06:42 · 2 days ago'},
+      content: {caption: '23:00 – 06:42 (2 days ago)'},
     });
   });
 });

@@ -4,12 +4,6 @@ import path from 'node:path';
 export const SOURCE_DIRECTORY = path.join(__dirname, '../../src');
 const LOCALES_DIRECTORY = path.join(SOURCE_DIRECTORY, 'i18n/locales');
 
-export const TRANSLATED_LANGUAGES = readdirSync(LOCALES_DIRECTORY, {
-  withFileTypes: true,
-})
-  .filter(entry => entry.isDirectory())
-  .map(entry => entry.name);
-
 /** Returns the contents of the language's JSON files by namespace. */
 export function readNamespaces(language) {
   const directory = path.join(LOCALES_DIRECTORY, language);

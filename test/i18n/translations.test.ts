@@ -1,10 +1,6 @@
 import {getLanguageTag, LANGUAGES} from '../../protocol/languages';
 import {loadResources} from '../../src/i18n/loadResources';
-import {
-  readMessages,
-  readNamespaces,
-  TRANSLATED_LANGUAGES,
-} from './localeFiles';
+import {readMessages, readNamespaces} from './localeFiles';
 
 /** A plural key maps to its last form, `other`. */
 const ENGLISH_MESSAGES = new Map(
@@ -18,7 +14,7 @@ function getPlaceholders(text) {
   return [...new Set(text.match(/{{.*?}}/g))].sort();
 }
 
-describe.each(TRANSLATED_LANGUAGES)('%s', language => {
+describe.each(LANGUAGES)('%s', language => {
   const messages = readMessages(language);
   const pluralRules = new Intl.PluralRules(getLanguageTag(language));
 
@@ -29,10 +25,6 @@ describe.each(TRANSLATED_LANGUAGES)('%s', language => {
         .length === 1
     );
   }
-
-  it('is a supported language', () => {
-    expect(LANGUAGES).toContain(language);
-  });
 
   it('is registered with all its files', () => {
     expect(loadResources(language)).toEqual(readNamespaces(language));

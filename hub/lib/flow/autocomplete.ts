@@ -22,8 +22,9 @@ function createMetricOption(
   const title = metric.getTitle(localizer);
 
   // The name stays on the card, where it tells the unit of the threshold beside it.
-  const hasDistinctUnit = !title.toLowerCase().split(' ').includes(unit);
-  const name = unit && hasDistinctUnit ? `${title} (${unit})` : title;
+  const name = localizer.labels.isUnitSymbol(metric.unitLabelId)
+    ? `${title} (${unit})`
+    : title;
 
   return {id: metric.id, name, description: category};
 }
@@ -48,7 +49,7 @@ const searchActivities: OptionSearch = (query, localizer) => {
   const activityOptions = Object.values(WORKOUT_ACTIVITIES)
     .map(id => ({id, name: localizer.labels.getValueName('workout', id)}))
     .sort((left, right) =>
-      left.name.localeCompare(right.name, localizer.locale.languageTag),
+      left.name.localeCompare(right.name, localizer.localeTag),
     );
 
   return filterOptions([anyOption, ...activityOptions], query);

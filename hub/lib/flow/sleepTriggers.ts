@@ -1,7 +1,8 @@
 import type {SleepSummary} from '../../protocol/payload';
+import {formatDuration, joinQuantityParts} from '../../protocol/quantities';
 import type {WakeUp} from '../state/HubState';
 import {getTimeOfDay} from '../state/phoneTime';
-import {joinQuantities, type Localizer} from '../text/Localizer';
+import type {Localizer} from '../text/Localizer';
 import type {FlowArguments} from './FlowArguments';
 import {defineTriggerCard} from './FlowCard';
 
@@ -19,7 +20,9 @@ const SLEEP_TOKEN_TYPES = {
 
 function createSleepTokens(summary: SleepSummary, localizer: Localizer) {
   return {
-    asleepText: joinQuantities(localizer.formatDuration(summary.asleepMinutes)),
+    asleepText: joinQuantityParts(
+      formatDuration(localizer, summary.asleepMinutes),
+    ),
     asleepMinutes: summary.asleepMinutes,
     inBedMinutes: summary.inBedMinutes,
     awakeMinutes: summary.awakeMinutes,

@@ -1,6 +1,7 @@
+import {joinQuantityParts} from '../../protocol/quantities';
 import {formatMetricValue} from '../metrics/formatMetricValue';
 import type {Metric, MetricValue} from '../metrics/Metric';
-import {joinQuantities, type Localizer} from '../text/Localizer';
+import type {Localizer} from '../text/Localizer';
 
 export const VALUE_TOKEN_TYPES = {
   name: 'string',
@@ -21,6 +22,6 @@ export function createValueTokens(
     name: metric.getTitle(localizer),
     value: amount,
     unit: localizer.labels.getUnitLabel(metric.unitLabelId, amount),
-    text: joinQuantities(formatMetricValue(metric, value, localizer)),
+    text: joinQuantityParts(formatMetricValue(metric, value, localizer)),
   };
 }

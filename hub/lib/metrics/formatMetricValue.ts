@@ -1,4 +1,9 @@
-import type {Localizer, Quantity} from '../text/Localizer';
+import {
+  formatAmount,
+  formatDuration,
+  type QuantityPart,
+} from '../../protocol/quantities';
+import type {Localizer} from '../text/Localizer';
 import type {Metric, MetricValue} from './Metric';
 
 /** Returns what users read for the value of a `name` or `time` metric. */
@@ -17,18 +22,13 @@ export function formatMetricValue(
   metric: Metric,
   value: MetricValue,
   localizer: Localizer,
-): Quantity[] {
+): QuantityPart[] {
   if (typeof value === 'string') {
     return [{amount: formatTextValue(metric, value, localizer), unit: ''}];
   }
   if (metric.typeId === 'sleep') {
-    return localizer.formatDuration(value);
+    return formatDuration(localizer, value);
   }
 
-  return [
-    {
-      amount: localizer.formatNumber(value, metric.decimals),
-      unit: localizer.labels.getUnitLabel(metric.unitLabelId, value),
-    },
-  ];
+  return [formatAmount(localizer, value, metric.unitLabelId)];
 }

@@ -19,7 +19,7 @@ export class PairingSession {
     await endpoint?.refreshUrls();
 
     return {
-      locale: this.app.localizer.locale,
+      locale: this.app.localizer.viewLocale,
       deviceId: this.deviceId,
       syncUrls: endpoint?.getUrls() ?? null,
       isPhoneConnected: this.isPhoneConnected,

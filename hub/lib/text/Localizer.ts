@@ -9,22 +9,17 @@ import {
   getTextDirection,
   type Language,
 } from '../../protocol/languages';
+import type {QuantityLocale} from '../../protocol/quantities';
 import {getWallClockMs} from '../state/phoneTime';
 import type {Translate} from './Translate';
-
-/** A formatted number and its unit, which views draw in different sizes. */
-export interface Quantity {
-  amount: string;
-  unit: string;
-}
 
 export interface ViewLocale {
   languageTag: string;
   direction: 'ltr' | 'rtl';
 }
 
-/** Selects the plural form that names a unit without a number before it, such as "steps". */
-const GENERIC_UNIT_AMOUNT = 10;
+/** A capability has one unit for every value. This amount selects the plural form that fits most numbers. */
+const GENERIC_UNIT_AMOUNT = 100;
 
 const DATE_FORMAT_OPTIONS = {
   time: {timeStyle: 'short', hourCycle: 'h23'},
@@ -36,19 +31,20 @@ const DATE_FORMAT_OPTIONS = {
 type DateFormatName = keyof typeof DATE_FORMAT_OPTIONS;
 
 /** Produces text in Homey's language. It caches formats, which are slow to construct. */
-export class Localizer {
+export class Localizer implements QuantityLocale {
+  readonly localeTag: string;
   readonly labels: CatalogLabels;
-  readonly locale: ViewLocale;
+  readonly viewLocale: ViewLocale;
   readonly translate: Translate;
   private readonly ageFormat: Intl.RelativeTimeFormat;
-  private readonly numberFormats = new Map<number, Intl.NumberFormat>();
   private readonly dateFormats = new Map<DateFormatName, Intl.DateTimeFormat>();
 
   constructor(language: Language, translate: Translate) {
     const languageTag = getLanguageTag(language);
 
+    this.localeTag = languageTag;
     this.labels = createCatalogLabels(language);
-    this.locale = {languageTag, direction: getTextDirection(language)};
+    this.viewLocale = {languageTag, direction: getTextDirection(language)};
     this.translate = translate;
     this.ageFormat = new Intl.RelativeTimeFormat(languageTag, {style: 'short'});
   }
@@ -57,20 +53,11 @@ export class Localizer {
     return this.labels.getUnitLabel(unitLabelId, GENERIC_UNIT_AMOUNT);
   }
 
-  formatNumber(value: number, maximumFractionDigits = 0): string {
-    const format =
-      this.numberFormats.get(maximumFractionDigits) ??
-      new Intl.NumberFormat(this.locale.languageTag, {maximumFractionDigits});
-    this.numberFormats.set(maximumFractionDigits, format);
-
-    return format.format(value);
-  }
-
   /** Formats a payload timestamp as the phone's clock showed it. */
   formatTimestamp(timestamp: string, formatName: DateFormatName): string {
     const format =
       this.dateFormats.get(formatName) ??
-      new Intl.DateTimeFormat(this.locale.languageTag, {
+      new Intl.DateTimeFormat(this.localeTag, {
         ...DATE_FORMAT_OPTIONS[formatName],
         timeZone: 'UTC',
       });
@@ -81,7 +68,7 @@ export class Localizer {
 
   /** Arabic has no short weekday names, and its full ones do not fit under a chart. */
   formatWeekday(date: string): string {
-    const isArabic = this.locale.languageTag === 'ar';
+    const isArabic = this.localeTag === 'ar';
     return this.formatTimestamp(
       `${date}T00:00:00Z`,
       isArabic ? 'narrowWeekday' : 'shortWeekday',
@@ -100,37 +87,4 @@ export class Localizer {
     }
     return this.ageFormat.format(-Math.floor(ageMs / DAY_MS), 'day');
   }
-
-  /** Returns hours and minutes, without the part that is 0. */
-  formatDuration(totalMinutes: number): Quantity[] {
-    const hours = Math.floor(totalMinutes / 60);
-    const minutes = totalMinutes % 60;
-    const hourPart = {
-      amount: this.formatNumber(hours),
-      unit: this.labels.getUnitLabel('hours', hours),
-    };
-    const minutePart = {
-      amount: this.formatNumber(minutes),
-      unit: this.labels.getUnitLabel('minutes', minutes),
-    };
-
-    if (hours === 0) {
-      return [minutePart];
-    }
-    return minutes === 0 ? [hourPart] : [hourPart, minutePart];
-  }
-
-  /** Returns `h:mm`, for a label that has no room for units. */
-  formatShortDuration(totalMinutes: number): string {
-    const hours = this.formatNumber(Math.floor(totalMinutes / 60));
-    const minutes = this.formatNumber(totalMinutes % 60);
-
-    return `${hours}:${minutes.padStart(2, this.formatNumber(0))}`;
-  }
-}
-
-export function joinQuantities(quantities: readonly Quantity[]): string {
-  return quantities
-    .map(({amount, unit}) => `${amount} ${unit}`.trim())
-    .join(' ');
 }

@@ -1,5 +1,6 @@
 import type {IconName} from '../../protocol/catalog';
-import type {Quantity, ViewLocale} from '../text/Localizer';
+import type {QuantityPart} from '../../protocol/quantities';
+import type {ViewLocale} from '../text/Localizer';
 
 // A widget's page only draws these models: every string in them is translated and formatted.
 
@@ -25,7 +26,7 @@ export interface WeekChart {
 
 export interface OverviewRow extends Heading {
   caption: string;
-  quantities: Quantity[];
+  quantities: QuantityPart[];
 }
 
 export interface SleepStageShare {
@@ -37,7 +38,7 @@ export interface SleepStageShare {
 
 export interface RingProgress extends Heading {
   percent: number;
-  progress: Quantity;
+  progress: QuantityPart;
 }
 
 export interface EmptyContent {
@@ -53,14 +54,14 @@ export interface OverviewContent {
 
 export interface ValueContent {
   kind: 'value';
-  quantities: Quantity[];
+  quantities: QuantityPart[];
   caption: string;
   chart: WeekChart | null;
 }
 
 export interface SleepContent {
   kind: 'sleep';
-  quantities: Quantity[];
+  quantities: QuantityPart[];
   caption: string;
   stages: SleepStageShare[];
   details: {name: string; duration: string}[];
@@ -69,7 +70,7 @@ export interface SleepContent {
 
 export interface ActivityContent {
   kind: 'activity';
-  quantities: Quantity[];
+  quantities: QuantityPart[];
   rings: RingProgress[];
 }
 

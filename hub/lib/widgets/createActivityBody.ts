@@ -1,21 +1,22 @@
 import {RING_COLORS} from '../../protocol/dataColors';
 import {RING_IDS, type Ring} from '../../protocol/payload';
+import {formatNumber, type QuantityPart} from '../../protocol/quantities';
 import {getRingPercent, getRingUnitLabelId} from '../../protocol/rings';
 import {getMetric} from '../metrics';
 import {RING_ICONS} from '../metrics/ringMetrics';
-import type {Localizer, Quantity} from '../text/Localizer';
+import type {Localizer} from '../text/Localizer';
 import {createHeading} from './createHeading';
 import {createNoDataContent} from './createNoDataContent';
 import type {WidgetContext} from './WidgetContext';
 import type {WidgetBody} from './WidgetModel';
 
-function formatProgress(ring: Ring, localizer: Localizer): Quantity {
-  const amount = localizer.formatNumber(Math.floor(ring.value));
+function formatProgress(ring: Ring, localizer: Localizer): QuantityPart {
+  const amount = formatNumber(localizer, Math.floor(ring.value));
   if (ring.goal === 0) {
     return {amount, unit: localizer.translate('widgets.paused')};
   }
 
-  const goal = localizer.formatNumber(ring.goal);
+  const goal = formatNumber(localizer, ring.goal);
   const unitLabelId = getRingUnitLabelId(ring);
   const unit = localizer.labels.getUnitLabel(unitLabelId, ring.goal);
 
@@ -36,7 +37,7 @@ export function createActivityBody(context: WidgetContext): WidgetBody {
   }
 
   const closedCount = {
-    amount: localizer.formatNumber(record.value),
+    amount: formatNumber(localizer, record.value),
     unit: localizer.translate('widgets.ofThreeClosed'),
   };
   const rings = RING_IDS.map(ringId => ({

@@ -1,11 +1,11 @@
 import {SLEEP_STAGE_COLORS} from '../../protocol/dataColors';
 import {SLEEP_STAGES} from '../../protocol/payload';
+import {formatDuration, joinQuantityParts} from '../../protocol/quantities';
 import {getMetric} from '../metrics';
 import {isToday} from '../state/phoneTime';
-import {joinQuantities} from '../text/Localizer';
-import {createWeekChart} from './createWeekChart';
 import {createHeading} from './createHeading';
 import {createNoDataContent} from './createNoDataContent';
+import {createWeekChart} from './createWeekChart';
 import type {WidgetContext} from './WidgetContext';
 import type {WidgetBody} from './WidgetModel';
 
@@ -25,7 +25,7 @@ export function createSleepBody(context: WidgetContext): WidgetBody {
   }
 
   const formatMinutes = (minutes: number) =>
-    joinQuantities(localizer.formatDuration(minutes));
+    joinQuantityParts(formatDuration(localizer, minutes));
   const timeRange = [summary.bedtime, summary.wakeTime]
     .map(timestamp => localizer.formatTimestamp(timestamp, 'time'))
     .join(' – ');
@@ -56,8 +56,8 @@ export function createSleepBody(context: WidgetContext): WidgetBody {
     heading,
     content: {
       kind: 'sleep',
-      quantities: localizer.formatDuration(summary.asleepMinutes),
-      caption: isLastNight ? timeRange : `${timeRange} · ${age}`,
+      quantities: formatDuration(localizer, summary.asleepMinutes),
+      caption: isLastNight ? timeRange : `${timeRange} (${age})`,
       stages,
       details,
       chart: createWeekChart(metric, context),

@@ -1,3 +1,4 @@
+import {formatCompactDuration, formatNumber} from '../../protocol/quantities';
 import type {Metric} from '../metrics/Metric';
 import type {WidgetContext} from './WidgetContext';
 import type {WeekChart} from './WidgetModel';
@@ -16,8 +17,8 @@ export function createWeekChart(
   const isSleep = metric.typeId === 'sleep';
   const formatLabel = (value: number) =>
     isSleep
-      ? localizer.formatShortDuration(value)
-      : localizer.formatNumber(value, metric.decimals);
+      ? formatCompactDuration(localizer, value)
+      : formatNumber(localizer, value);
 
   const style = metric.isDailyTotal || isSleep ? 'bars' : 'line';
   const lowest = style === 'bars' ? 0 : Math.min(...values);

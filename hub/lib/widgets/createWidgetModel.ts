@@ -70,7 +70,7 @@ export function createWidgetModel(
   };
 
   return {
-    locale: localizer.locale,
+    locale: localizer.viewLocale,
     deviceName: device?.getName() ?? '',
     syncStatus: createSyncStatus(context),
     heading,

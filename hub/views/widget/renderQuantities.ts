@@ -1,7 +1,9 @@
-import type {Quantity} from '../../lib/text/Localizer';
+import type {QuantityPart} from '../../protocol/quantities';
 import {createElement} from '../shared/elements';
 
-export function renderQuantities(quantities: readonly Quantity[]): HTMLElement {
+export function renderQuantities(
+  quantities: readonly QuantityPart[],
+): HTMLElement {
   return createElement(
     'p',
     'quantities',
@@ -14,7 +16,7 @@ export function renderQuantities(quantities: readonly Quantity[]): HTMLElement {
 
 /** Renders a widget's one large number, with `caption` at the other end of the line. */
 export function renderSummary(
-  quantities: readonly Quantity[],
+  quantities: readonly QuantityPart[],
   caption = '',
 ): HTMLElement {
   return createElement(

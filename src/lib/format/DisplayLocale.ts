@@ -1,12 +1,9 @@
 import type {TFunction} from 'i18next';
 
-import type {CatalogLabels} from '../../../protocol/createCatalogLabels';
+import type {QuantityLocale} from '../../../protocol/quantities';
 
 /** Everything that formatting depends on. */
-export interface DisplayLocale {
-  /** A BCP 47 tag, such as `de-CH`. */
-  localeTag: string;
+export interface DisplayLocale extends QuantityLocale {
   is24HourClock: boolean;
-  labels: CatalogLabels;
   t: TFunction;
 }

@@ -5,18 +5,18 @@ import {
   type SyncValue,
   type WorkoutValue,
 } from '../../../protocol/payload';
-import {getLocalDate} from '../../../protocol/timestamps';
-import {formatLocalDate} from '../time/localTime';
-import {formatDay, formatDayAndTime, formatTime} from './dates';
-import type {DisplayLocale} from './DisplayLocale';
-import {joinPhrases} from './joinPhrases';
 import {
   formatAmount,
   formatDuration,
   formatNumber,
   joinQuantityParts,
   type QuantityPart,
-} from './quantities';
+} from '../../../protocol/quantities';
+import {getLocalDate} from '../../../protocol/timestamps';
+import {formatLocalDate} from '../time/localTime';
+import {formatDay, formatDayAndTime, formatTime} from './dates';
+import type {DisplayLocale} from './DisplayLocale';
+import {joinPhrases} from './joinPhrases';
 
 export interface ValueDescription {
   title: string;

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
 import type {TypeId} from '../../../protocol/catalog';
+import {joinQuantityParts} from '../../../protocol/quantities';
 import type {Action} from '../../components/Action';
 import {useAppDispatch, useAppSelector} from '../../hooks/storeHooks';
 import {useSystemLinks} from '../../hooks/useSystemLinks';
 import {useValueDescription} from '../../hooks/useValueDescription';
 import {joinPhrases} from '../../lib/format/joinPhrases';
-import {joinQuantityParts} from '../../lib/format/quantities';
 import {selectMissingValueReason} from '../../store/selectors';
 import {syncNow} from '../../store/thunks/syncNow';
 

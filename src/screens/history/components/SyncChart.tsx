@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {formatNumber} from '../../../../protocol/quantities';
 import {AppText} from '../../../components/AppText';
 import {Caption} from '../../../components/Caption';
 import {Card} from '../../../components/Card';
@@ -8,7 +9,6 @@ import {QuantityText} from '../../../components/QuantityText';
 import {useLocale} from '../../../contexts/LocaleProvider';
 import {useNowMs} from '../../../contexts/TimeProvider';
 import {formatHour} from '../../../lib/format/dates';
-import {formatNumber} from '../../../lib/format/quantities';
 import {countAttemptsByHour} from '../../../lib/history/countAttemptsByHour';
 import type {SyncAttempt} from '../../../lib/sync/SyncAttempt';
 import {CHART_SERIES, HourBar} from './HourBar';

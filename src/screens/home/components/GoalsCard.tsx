@@ -7,7 +7,7 @@ import {Caption} from '../../../components/Caption';
 import {useLocale} from '../../../contexts/LocaleProvider';
 import {useToday} from '../../../contexts/TimeProvider';
 import {describeValue} from '../../../lib/format/describeValue';
-import {formatRingProgress} from '../../../lib/format/quantities';
+import {formatRingProgress} from '../../../lib/format/formatRingProgress';
 import {GoalCircle} from './GoalCircle';
 import {LegendRow} from './LegendRow';
 import {SummaryCard} from './SummaryCard';

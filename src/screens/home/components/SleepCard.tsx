@@ -3,15 +3,15 @@ import {View} from 'react-native';
 
 import {SLEEP_STAGE_COLORS} from '../../../../protocol/dataColors';
 import {SLEEP_STAGES, type SleepSummary} from '../../../../protocol/payload';
-import {useLocale} from '../../../contexts/LocaleProvider';
-import {useToday} from '../../../contexts/TimeProvider';
-import {formatTime} from '../../../lib/format/dates';
-import {describeValue} from '../../../lib/format/describeValue';
 import {
   formatCompactDuration,
   formatDuration,
   joinQuantityParts,
-} from '../../../lib/format/quantities';
+} from '../../../../protocol/quantities';
+import {useLocale} from '../../../contexts/LocaleProvider';
+import {useToday} from '../../../contexts/TimeProvider';
+import {formatTime} from '../../../lib/format/dates';
+import {describeValue} from '../../../lib/format/describeValue';
 import {LegendRow} from './LegendRow';
 import {SummaryCard} from './SummaryCard';
 

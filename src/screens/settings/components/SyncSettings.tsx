@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {formatNumber} from '../../../../protocol/quantities';
 import {Chip} from '../../../components/Chip';
 import {ListRow} from '../../../components/ListRow';
 import {Note} from '../../../components/Note';
@@ -9,7 +10,6 @@ import {Toggle} from '../../../components/Toggle';
 import {useLocale} from '../../../contexts/LocaleProvider';
 import {useAppDispatch, useAppSelector} from '../../../hooks/storeHooks';
 import {useLayout} from '../../../hooks/useLayout';
-import {formatNumber} from '../../../lib/format/quantities';
 import {
   INTERVAL_OPTIONS_MINUTES,
   intervalChanged,

@@ -1,9 +1,13 @@
-import type {UnitLabelId} from '../../../protocol/catalog';
-import type {Ring} from '../../../protocol/payload';
-import {getRingUnitLabelId} from '../../../protocol/rings';
-import type {DisplayLocale} from './DisplayLocale';
+import type {UnitLabelId} from './catalog';
+import type {CatalogLabels} from './createCatalogLabels';
 
 const MINUTES_PER_HOUR = 60;
+
+export interface QuantityLocale {
+  /** A BCP 47 tag, such as `de-CH`. */
+  localeTag: string;
+  labels: CatalogLabels;
+}
 
 /** The amount and the unit are separate because they are drawn in different sizes. */
 export interface QuantityPart {
@@ -12,12 +16,12 @@ export interface QuantityPart {
   unit: string;
 }
 
-export function formatNumber(locale: DisplayLocale, amount: number): string {
+export function formatNumber(locale: QuantityLocale, amount: number): string {
   return amount.toLocaleString(locale.localeTag);
 }
 
 export function formatAmount(
-  locale: DisplayLocale,
+  locale: QuantityLocale,
   amount: number,
   unitLabelId: UnitLabelId | null,
 ): QuantityPart {
@@ -38,7 +42,7 @@ function splitMinutes(totalMinutes: number): {hours: number; minutes: number} {
 
 /** Returns the parts of `7 h 42 min`, `8 h` or `2.5 min`. */
 export function formatDuration(
-  locale: DisplayLocale,
+  locale: QuantityLocale,
   totalMinutes: number,
 ): QuantityPart[] {
   const {hours, minutes} = splitMinutes(totalMinutes);
@@ -54,7 +58,7 @@ export function formatDuration(
 
 /** Returns `1:05` for 65 minutes, for places where units do not fit. */
 export function formatCompactDuration(
-  locale: DisplayLocale,
+  locale: QuantityLocale,
   totalMinutes: number,
 ): string {
   const {hours, minutes} = splitMinutes(totalMinutes);
@@ -66,16 +70,13 @@ export function formatCompactDuration(
   return `${formatNumber(locale, hours)}:${paddedMinutes}`;
 }
 
-export function joinQuantityParts(parts: readonly QuantityPart[]): string {
-  return parts.map(({amount, unit}) => `${amount} ${unit}`.trim()).join(' ');
+/** Korean attaches a unit in Hangul to its number. */
+export function getUnitSeparator(unit: string): string {
+  return unit === '' || /^[가-힣]/.test(unit) ? '' : ' ';
 }
 
-/** Returns text such as `362/500 kcal`. */
-export function formatRingProgress(locale: DisplayLocale, ring: Ring): string {
-  if (ring.goal === 0) {
-    return locale.t('home:goals.noGoal');
-  }
-
-  const goal = formatAmount(locale, ring.goal, getRingUnitLabelId(ring));
-  return `${formatNumber(locale, ring.value)}/${joinQuantityParts([goal])}`;
+export function joinQuantityParts(parts: readonly QuantityPart[]): string {
+  return parts
+    .map(({amount, unit}) => amount + getUnitSeparator(unit) + unit)
+    .join(' ');
 }

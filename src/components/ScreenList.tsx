@@ -12,6 +12,10 @@ import {ScrollFrame} from './ScrollFrame';
 /** By default FlashList follows a row that moves, which scrolls the header away when rows are reordered. */
 const FIXED_SCROLL_POSITION = {disabled: true};
 
+// Rows off screen render again when the data changes, so these two bound the cost of a search keystroke.
+const DRAW_DISTANCE_PT = 200;
+const MAX_POOLED_ROW_COUNT = 4;
+
 function getRowKind(row: {kind: string}): string {
   return row.kind;
 }
@@ -29,6 +33,8 @@ export function ScreenList<Row extends {kind: string}>(
       <FlashList
         ref={listRef}
         contentContainerStyle={{paddingBottom}}
+        drawDistance={DRAW_DISTANCE_PT}
+        maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
         getItemType={getRowKind}
         maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
         {...props}

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useDeferredValue, useMemo, useState} from 'react';
 
 import type {Category} from '../../../protocol/catalog';
 import {useLocale} from '../../contexts/LocaleProvider';
@@ -16,7 +16,10 @@ export function useEditorRows() {
   const typeIds = useAppSelector(state => state.session.supportedTypeIds);
   const [query, setQuery] = useState('');
   const [expandedCategories, setExpandedCategories] = useState<Category[]>([]);
-  const isSearching = query.trim() !== '';
+
+  // The field shows a keystroke at once, and the next keystroke interrupts the rendering of its rows.
+  const deferredQuery = useDeferredValue(query);
+  const isSearching = deferredQuery.trim() !== '';
 
   const groups = useMemo(() => groupTypesByCategory(typeIds), [typeIds]);
   const searchTypes = useMemo(
@@ -26,9 +29,9 @@ export function useEditorRows() {
   const rows = useMemo(
     () =>
       isSearching
-        ? createSearchResultRows(searchTypes(query))
+        ? createSearchResultRows(searchTypes(deferredQuery))
         : createCategoryRows(groups, expandedCategories),
-    [expandedCategories, groups, isSearching, query, searchTypes],
+    [deferredQuery, expandedCategories, groups, isSearching, searchTypes],
   );
 
   const toggleCategory = useCallback((category: Category) => {

@@ -21,6 +21,8 @@ textarea {
 }
 
 .iphone-screen {
+  /* The browser's equivalent of lineBreakStrategyIOS="hangul-word". */
+  word-break: keep-all;
   position: absolute;
   inset: 0;
   display: flex;

@@ -34,6 +34,8 @@
     system-ui,
     sans-serif;
   overflow-wrap: break-word;
+  /* Keeps Korean words whole. */
+  word-break: keep-all;
   text-align: start;
 
   .homey-dark-mode & {

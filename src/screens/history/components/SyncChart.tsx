@@ -2,18 +2,16 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {formatNumber} from '../../../../protocol/quantities';
-import {AppText} from '../../../components/AppText';
 import {Caption} from '../../../components/Caption';
 import {Card} from '../../../components/Card';
 import {QuantityText} from '../../../components/QuantityText';
 import {useLocale} from '../../../contexts/LocaleProvider';
 import {useNowMs} from '../../../contexts/TimeProvider';
-import {formatHour} from '../../../lib/format/dates';
 import {countAttemptsByHour} from '../../../lib/history/countAttemptsByHour';
 import type {SyncAttempt} from '../../../lib/sync/SyncAttempt';
+import {HourAxis} from './HourAxis';
 import {CHART_SERIES, HourBar} from './HourBar';
 
-const HOURS_PER_LABEL = 6;
 /** Keeps a single sync from filling the chart's height. */
 const MINIMUM_PEAK_COUNT = 4;
 
@@ -22,9 +20,6 @@ export function SyncChart({attempts}: {attempts: readonly SyncAttempt[]}) {
   const locale = useLocale();
   const nowMs = useNowMs();
   const {buckets, totals, peakCount} = countAttemptsByHour(attempts, nowMs);
-  const labeledBuckets = buckets.filter(
-    (_, index) => index % HOURS_PER_LABEL === 0,
-  );
   const deliveredCount = {
     amount: formatNumber(locale, totals.ok),
     unit: t('history:chart.deliveredUnit', {count: totals.ok}),
@@ -49,26 +44,7 @@ export function SyncChart({attempts}: {attempts: readonly SyncAttempt[]}) {
           />
         ))}
       </View>
-      <View className="flex-row">
-        {labeledBuckets.map(({startMs}, index) => (
-          <View
-            key={startMs}
-            className="flex-1 flex-row flex-wrap justify-between gap-x-1">
-            <AppText variant="micro" color="muted">
-              {formatHour(locale, startMs)}
-            </AppText>
-            {index === labeledBuckets.length - 1 && (
-              <AppText
-                variant="micro"
-                color="muted"
-                align="end"
-                className="grow">
-                {t('history:chart.now')}
-              </AppText>
-            )}
-          </View>
-        ))}
-      </View>
+      <HourAxis buckets={buckets} />
       <View className="flex-row flex-wrap gap-x-4 border-t border-separator pt-2.5">
         {CHART_SERIES.map(({result, fillClassName}) => (
           <View key={result} className="flex-row items-center gap-1.5">

@@ -1,19 +1,6 @@
 import {defineConfig} from '@playwright/test';
-import which from 'which';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
-
-function findChromiumPath(): string {
-  for (const command of CHROMIUM_COMMANDS) {
-    const executablePath = which.sync(command, {nothrow: true});
-    if (executablePath) {
-      return executablePath;
-    }
-  }
-  throw new Error(
-    `Browser tests need one of these on PATH: ${CHROMIUM_COMMANDS.join(', ')}`,
-  );
-}
+import {findChromiumPath} from './dev/findChromiumPath';
 
 export default defineConfig({
   forbidOnly: Boolean(process.env.CI),

@@ -15,15 +15,18 @@ export async function serveSources(
   return server.listen();
 }
 
-/** Builds every page once and serves the result, which loads in a few requests instead of hundreds. */
+/**
+ * Builds every page once and serves the result, which loads in a few requests instead of hundreds.
+ * @param reactBuild Only the development build reports mistakes on the console.
+ */
 export async function serveBundle(
   config: InlineConfig,
+  reactBuild: 'development' | 'production' = 'development',
 ): Promise<PreviewServer> {
   const outDir = mkdtempSync(path.join(tmpdir(), 'pulsehaus-preview-'));
   process.on('exit', () => rmSync(outDir, {recursive: true}));
 
-  // Only React's development build reports mistakes on the console.
-  process.env.NODE_ENV = 'development';
+  process.env.NODE_ENV = reactBuild;
 
   const {build, preview} = await import('vite');
   const bundleConfig = {...config, build: {outDir, emptyOutDir: false}};

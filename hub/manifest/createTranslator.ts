@@ -1,12 +1,38 @@
-import {readFileSync} from 'node:fs';
-import path from 'node:path';
-
 import type {Translate} from '../lib/text/Translate';
+import ar from '../locales/ar.json';
+import da from '../locales/da.json';
+import de from '../locales/de.json';
+import en from '../locales/en.json';
+import es from '../locales/es.json';
+import fr from '../locales/fr.json';
+import it from '../locales/it.json';
+import ko from '../locales/ko.json';
+import nl from '../locales/nl.json';
+import no from '../locales/no.json';
+import pl from '../locales/pl.json';
+import ru from '../locales/ru.json';
+import sv from '../locales/sv.json';
 import type {Language} from '../protocol/languages';
 
 interface TextTree {
   [key: string]: string | TextTree;
 }
+
+const LOCALES: Record<Language, TextTree> = {
+  en,
+  nl,
+  de,
+  fr,
+  it,
+  sv,
+  no,
+  es,
+  da,
+  ru,
+  pl,
+  ko,
+  ar,
+};
 
 function flattenTexts(tree: TextTree, prefix = ''): [string, string][] {
   return Object.entries(tree).flatMap(([key, node]): [string, string][] =>
@@ -18,10 +44,7 @@ function flattenTexts(tree: TextTree, prefix = ''): [string, string][] {
 
 /** Returns the texts of `language` by their dotted keys. */
 export function readTexts(language: Language): Record<string, string> {
-  const localePath = path.join(__dirname, '../locales', `${language}.json`);
-  const json = readFileSync(localePath, 'utf8');
-
-  return Object.fromEntries(flattenTexts(JSON.parse(json) as TextTree));
+  return Object.fromEntries(flattenTexts(LOCALES[language]));
 }
 
 /** Does outside Homey what `homey.__` does on it. */

@@ -1,7 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
 import {DATA_TYPES} from '../../protocol/catalog';
-import {findRenderedTexts} from '../support/findRenderedTexts';
 import {
   advanceTime,
   pressButton,
@@ -19,6 +18,20 @@ async function renderEditorWithEveryType() {
   });
   await pressButton('Data');
   return app;
+}
+
+/** Returns the texts that rendered during `operation`. React gives an element new props on each render. */
+async function findRenderedTexts(operation) {
+  const getTextProps = () =>
+    screen.getAllByText(/./).map(element => element.props);
+  const previousProps = new Set(getTextProps());
+
+  await operation();
+
+  return getTextProps()
+    .filter(props => !previousProps.has(props))
+    .map(props => props.children)
+    .sort();
 }
 
 it('renders only the row, its category header and the counts when a type is disabled', async () => {

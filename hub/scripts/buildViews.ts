@@ -1,7 +1,7 @@
 import {build} from 'esbuild';
 import path from 'node:path';
 
-import {INTERFACE_ICON_NAMES} from '../views/shared/ViewIconName';
+import {INTERFACE_ICON_NAMES} from '../views/common/ViewIconName';
 import {
   METRIC_ICON_NAMES,
   PHONE_ASSET_DIRECTORY,

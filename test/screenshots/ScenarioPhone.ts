@@ -1,6 +1,7 @@
 import {TEST_SYNC_URL} from '../../dev/hub/testSyncUrl';
 import {SimulatedHealth} from '../../dev/simulation/SimulatedHealth';
 import {simulateRun} from '../../dev/simulation/simulateRun';
+import {TYPICAL_TYPE_IDS} from '../../dev/simulation/typicalTypeIds';
 import type {TypeId} from '../../protocol/catalog';
 import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../../protocol/durations';
 import {startApp, type AppRuntime} from '../../src/store/startApp';
@@ -22,23 +23,6 @@ const MORNING_RUN = {
   startMs: Date.parse('2027-01-09T08:30'),
   endMs: Date.parse('2027-01-09T09:01'),
 };
-
-const TYPICAL_TYPE_IDS: TypeId[] = [
-  'activityRings',
-  'stepCount',
-  'distanceWalkingRunning',
-  'activeEnergyBurned',
-  'appleExerciseTime',
-  'heartRate',
-  'restingHeartRate',
-  'heartRateVariabilitySDNN',
-  'sleep',
-  'oxygenSaturation',
-  'respiratoryRate',
-  'bodyMass',
-  'dietaryWater',
-  'workout',
-];
 
 /** Brings the real store into a scenario's state through fake services and simulated health data. */
 export class ScenarioPhone {

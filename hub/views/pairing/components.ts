@@ -1,6 +1,6 @@
 import type {TextKey} from '../../lib/text/Translate';
-import {createElement, createIcon} from '../shared/elements';
-import type {ViewIconName} from '../shared/ViewIconName';
+import {createElement, createIcon} from '../common/elements';
+import type {ViewIconName} from '../common/ViewIconName';
 
 export function renderIntro(titleKey: TextKey, textKey: TextKey): HTMLElement {
   return createElement(

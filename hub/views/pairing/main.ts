@@ -3,7 +3,7 @@ import {
   PAIRING_STATE_EVENT,
   type PairingState,
 } from '../../lib/pairing/PairingState';
-import {createElement, showContent} from '../shared/elements';
+import {createElement, showContent} from '../common/elements';
 import {renderButton, renderIntro} from './components';
 import {renderConnection} from './renderConnection';
 import {renderNameForm} from './renderNameForm';

@@ -1,4 +1,4 @@
-@import '../shared/base.css';
+@import '../common/base.css';
 
 @keyframes pulsehaus-spin {
   to {

@@ -1,5 +1,5 @@
 import type {SyncUrl} from '../../lib/device/SyncUrl';
-import {createElement, createIcon} from '../shared/elements';
+import {createElement, createIcon} from '../common/elements';
 import {renderButton, renderIntro, renderNotice} from './components';
 import {renderUrlCard} from './renderUrlCard';
 

@@ -1,5 +1,5 @@
 import type {TextKey} from '../../lib/text/Translate';
-import {createElement} from '../shared/elements';
+import {createElement} from '../common/elements';
 import {renderIntro, renderNotice} from './components';
 
 const MAX_NAME_LENGTH = 60;

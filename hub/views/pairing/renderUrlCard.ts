@@ -1,5 +1,5 @@
 import type {SyncUrl} from '../../lib/device/SyncUrl';
-import {createElement, createIcon, createIconTile} from '../shared/elements';
+import {createElement, createIcon, createIconTile} from '../common/elements';
 import {renderButton} from './components';
 
 const COPY_FEEDBACK_DURATION_MS = 3000;

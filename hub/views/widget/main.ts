@@ -6,7 +6,7 @@ import {
   WIDGET_REFRESH_EVENT,
 } from '../../lib/widgets/widgetSettings';
 import {MINUTE_MS} from '../../protocol/durations';
-import {setDataColor, showContent} from '../shared/elements';
+import {setDataColor, showContent} from '../common/elements';
 import {renderEmptyState, renderWidget} from './renderWidget';
 
 /** The part of Homey's widget API that is used here. The SDK's types do not cover it. */

@@ -1,5 +1,5 @@
 import type {QuantityPart} from '../../protocol/quantities';
-import {createElement} from '../shared/elements';
+import {createElement} from '../common/elements';
 
 export function renderQuantities(
   quantities: readonly QuantityPart[],

@@ -4,7 +4,7 @@ import {
   createIcon,
   createSvgElement,
   setDataColor,
-} from '../shared/elements';
+} from '../common/elements';
 
 const CIRCLE = {cx: 50, cy: 50, r: 44, pathLength: 100};
 

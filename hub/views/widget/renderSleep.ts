@@ -2,7 +2,7 @@ import type {
   SleepContent,
   SleepStageShare,
 } from '../../lib/widgets/WidgetModel';
-import {createElement, setDataColor, type Child} from '../shared/elements';
+import {createElement, setDataColor, type Child} from '../common/elements';
 import {renderSummary} from './renderQuantities';
 import {renderWeekChart} from './renderWeekChart';
 

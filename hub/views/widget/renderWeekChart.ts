@@ -1,5 +1,5 @@
 import type {ChartDay, WeekChart} from '../../lib/widgets/WidgetModel';
-import {createElement, createSvgElement} from '../shared/elements';
+import {createElement, createSvgElement} from '../common/elements';
 
 function renderDay({weekday, label, fraction}: ChartDay): HTMLElement {
   const plot = createElement(

@@ -5,8 +5,8 @@ import {
   createIconTile,
   setDataColor,
   type Child,
-} from '../shared/elements';
-import type {ViewIconName} from '../shared/ViewIconName';
+} from '../common/elements';
+import type {ViewIconName} from '../common/ViewIconName';
 import {renderQuantities, renderSummary} from './renderQuantities';
 import {renderRing} from './renderRing';
 import {renderSleep} from './renderSleep';

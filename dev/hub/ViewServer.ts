@@ -88,7 +88,7 @@ export class ViewServer {
 
   private async getPairingState(
     viewId: 'pair' | 'repair',
-    {locale}: Localizer,
+    {viewLocale}: Localizer,
   ): Promise<PairingState> {
     const deviceId = viewId === 'pair' ? randomUUID() : PAIRED_DEVICE_ID;
 
@@ -105,7 +105,7 @@ export class ViewServer {
       url: TEST_HUB_ORIGIN + new URL(url).pathname,
     }));
 
-    return {...state, locale, syncUrls: syncUrls ?? null};
+    return {...state, locale: viewLocale, syncUrls: syncUrls ?? null};
   }
 }
 

@@ -14,9 +14,10 @@ export async function createViewPage(
   isPairingView: boolean,
   language: Language,
 ): Promise<HttpReply> {
-  const texts = {...readTexts('en'), ...readTexts(language)};
+  const texts = readTexts(language);
   const textsJson = JSON.stringify(texts).replaceAll('<', '\\u003c');
   const hostHtml = `
+    <link rel="icon" href="data:," />
     <style>${await bundleFile(path.join(__dirname, 'viewHost.css'))}</style>
     <script type="application/json" id="texts">${textsJson}</script>
     <script>${await bundleFile(path.join(__dirname, 'viewHost.ts'))}</script>`;

@@ -20,7 +20,7 @@ const COLOR_CLASS_NAMES = {
   danger: 'text-danger',
 };
 
-// iOS drops `text-start` and `text-end`, but swaps left and right in a right-to-left layout.
+// On iOS, NativeWind drops `text-start` and `text-end`, and a right-to-left layout swaps left and right.
 const ALIGNMENT_CLASS_NAMES = {
   start: 'text-left text-start',
   center: 'text-center',

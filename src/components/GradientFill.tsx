@@ -2,7 +2,7 @@ import {useId} from 'react';
 import {View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
-export interface GradientStop {
+interface GradientStop {
   offset: number;
   color: string;
   opacity?: number;

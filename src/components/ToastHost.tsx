@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {AccessibilityInfo, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -9,7 +9,7 @@ import Toast, {
 } from 'react-native-toast-message';
 
 import {useTheme} from '../contexts/ThemeProvider';
-import {FLOATING_SHADOW} from '../themes/palettes';
+import {FLOATING_SHADOW} from '../themes/floatingShadow';
 import {AppText} from './AppText';
 import {StatusIcon, type StatusAppearance} from './StatusIcon';
 
@@ -45,13 +45,7 @@ const TOAST_CONFIG = {
   ),
 } satisfies ToastConfig;
 
-export function showToast(
-  type: keyof typeof TOAST_CONFIG,
-  message: string,
-): void {
-  Toast.show({type, text1: message});
-  AccessibilityInfo.announceForAccessibility(message);
-}
+export type ToastType = keyof typeof TOAST_CONFIG;
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();

@@ -13,7 +13,7 @@ interface Layout {
   isShort: boolean;
 }
 
-/** Classifies the window relative to the text size: doubling the text halves the room. */
+/** Classifies the window relative to the text size: a `fontScale` of 2 halves its width and height. */
 export function useLayout(): Layout {
   const {width, height, fontScale} = useWindowDimensions();
 

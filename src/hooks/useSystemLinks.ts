@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {showToast} from '../components/ToastHost';
+import {showToast} from '../components/showToast';
 import {useServices} from '../contexts/ServicesContext';
 
 /** Opens system apps, and tells the user if that fails. Health can be deleted or restricted. */

@@ -8,7 +8,7 @@ import {View} from 'react-native';
 
 import {GradientFill} from '../components/GradientFill';
 import {useTheme} from '../contexts/ThemeProvider';
-import {FLOATING_SHADOW} from '../themes/palettes';
+import {FLOATING_SHADOW} from '../themes/floatingShadow';
 import {TabButton} from './TabButton';
 
 const MINIMUM_OFFSET_PT = 10;
@@ -51,6 +51,8 @@ export function TabBar({
       </View>
       <View
         accessibilityRole="tabbar"
+        // Fabric would otherwise mount the buttons as siblings of this view, and VoiceOver would find no tabs in it.
+        collapsable={false}
         className="absolute inset-x-3 flex-row rounded-[40px] border border-separator bg-surface px-2"
         style={{bottom, ...FLOATING_SHADOW}}
         onLayout={event =>

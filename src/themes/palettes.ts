@@ -63,5 +63,3 @@ export const BACKGROUND_GRADIENTS = {
     {offset: 1, color: '#1F2929'},
   ],
 };
-
-export const FLOATING_SHADOW = {boxShadow: '0 6px 20px rgba(0, 0, 0, 0.16)'};

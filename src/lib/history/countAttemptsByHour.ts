@@ -9,7 +9,7 @@ export interface HourBucket extends ResultCounts {
   startMs: number;
 }
 
-export interface HourlyCounts {
+interface HourlyCounts {
   /** Oldest first. The last one is the current hour. */
   buckets: HourBucket[];
   totals: ResultCounts;

@@ -5,9 +5,9 @@ import type {Section} from '../format/flattenSections';
 import type {HealthErrorCode} from '../health/HealthError';
 import type {SyncAttempt} from '../sync/SyncAttempt';
 
-export type AttemptSectionId = 'unread' | 'sent' | 'undelivered';
+type AttemptSectionId = 'unread' | 'sent' | 'undelivered';
 
-export interface AttemptType {
+interface AttemptType {
   typeId: TypeId;
   /** Present if the type could not be read. */
   errorCode?: HealthErrorCode;

@@ -10,7 +10,7 @@ import {describeAttempt} from '../../lib/history/describeAttempt';
 import type {SyncErrorCode} from '../../lib/sync/SyncAttempt';
 import {getRemedyRoute} from '../../navigation/getRemedyRoute';
 import type {RootStackParamList} from '../../navigation/routes';
-import {AttemptFacts} from './components/AttemptFacts';
+import {AttemptFields} from './components/AttemptFields';
 import {AttemptTypeList} from './components/AttemptTypeList';
 
 const REMEDY_LABEL_KEYS = {
@@ -49,7 +49,7 @@ export function AttemptDetailScreen({
                   : undefined
               }
             />
-            <AttemptFacts attempt={attempt} />
+            <AttemptFields attempt={attempt} />
           </>
         }
       />

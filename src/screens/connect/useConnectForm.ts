@@ -23,7 +23,7 @@ export function useConnectForm(onConnected: () => void) {
     setErrorCode(null);
   }
 
-  /** It sends no ping, because the clipboard can hold any site's URL and the user has not seen it yet. */
+  /** Sends no ping, because the clipboard can hold any site's URL and the user has not seen it yet. */
   async function pasteUrl(): Promise<void> {
     setErrorCode(null);
     const text = (await clipboard.getText()).trim();

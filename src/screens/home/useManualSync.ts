@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {showToast} from '../../components/ToastHost';
+import {showToast} from '../../components/showToast';
 import {useAppDispatch} from '../../hooks/storeHooks';
 import type {SyncAttempt} from '../../lib/sync/SyncAttempt';
 import {syncNow} from '../../store/thunks/syncNow';

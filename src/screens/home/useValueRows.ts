@@ -18,12 +18,12 @@ export type ValueListRow = SectionRow<ValueSectionId, TypeId>;
 export function useValueRows(): ValueListRow[] {
   // Home stays mounted behind Data, where each toggle would otherwise sort every value again.
   const isFocused = useIsFocused();
-  const canKeepValue = (previous: unknown, next: unknown) =>
+  const isEqualOrUnfocused = (previous: unknown, next: unknown) =>
     !isFocused || previous === next;
-  const typeIds = useAppSelector(selectEnabledTypeIds, canKeepValue);
+  const typeIds = useAppSelector(selectEnabledTypeIds, isEqualOrUnfocused);
   const latestValues = useAppSelector(
     state => state.latestValues,
-    canKeepValue,
+    isEqualOrUnfocused,
   );
 
   return useMemo(

@@ -34,7 +34,7 @@ export function SettingsScreen() {
     : t('settings:language.system');
 
   /** The banner would otherwise grow behind the tab bar. */
-  function revealDisconnectFailure(): void {
+  function scrollToDisconnectFailure(): void {
     if (disconnectStatus === 'failed') {
       scrollViewRef.current?.scrollToEnd({animated: false});
     }
@@ -44,7 +44,7 @@ export function SettingsScreen() {
     <Screen>
       <ScrollContent
         ref={scrollViewRef}
-        onContentSizeChange={revealDisconnectFailure}>
+        onContentSizeChange={scrollToDisconnectFailure}>
         <TabHeader title={t('settings:title')} />
         <SyncSettings />
         <ThemeSettings />

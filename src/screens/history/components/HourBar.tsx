@@ -1,13 +1,7 @@
 import {View} from 'react-native';
 
 import type {ResultCounts} from '../../../lib/history/countAttemptsByHour';
-
-/** In stacking order, from the bottom. */
-export const CHART_SERIES = [
-  {result: 'ok', fillClassName: 'bg-accent'},
-  {result: 'skipped', fillClassName: 'bg-inactive'},
-  {result: 'failed', fillClassName: 'bg-danger'},
-] as const;
+import {CHART_SERIES} from './chartSeries';
 
 interface HourBarProps {
   counts: ResultCounts;

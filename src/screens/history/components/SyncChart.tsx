@@ -9,8 +9,9 @@ import {useLocale} from '../../../contexts/LocaleProvider';
 import {useNowMs} from '../../../contexts/TimeProvider';
 import {countAttemptsByHour} from '../../../lib/history/countAttemptsByHour';
 import type {SyncAttempt} from '../../../lib/sync/SyncAttempt';
+import {CHART_SERIES} from './chartSeries';
 import {HourAxis} from './HourAxis';
-import {CHART_SERIES, HourBar} from './HourBar';
+import {HourBar} from './HourBar';
 
 /** Keeps a single sync from filling the chart's height. */
 const MINIMUM_PEAK_COUNT = 4;

@@ -14,7 +14,7 @@ import {SummaryCard} from './SummaryCard';
 
 interface GoalsCardProps {
   rings: ActivityRingsValue;
-  /** There is room for large circles, each above its own label. */
+  /** The card is wide enough for large circles, each above its own label. */
   isWide: boolean;
 }
 

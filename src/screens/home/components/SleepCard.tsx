@@ -17,7 +17,7 @@ import {SummaryCard} from './SummaryCard';
 
 interface SleepCardProps {
   sleep: SleepSummary;
-  /** There is room for durations with their units. */
+  /** The card is wide enough for durations with their units. */
   isWide: boolean;
 }
 

@@ -11,7 +11,7 @@ import {useSystemLinks} from '../../../hooks/useSystemLinks';
 
 const STEP_IDS = ['profile', 'apps', 'allow'] as const;
 
-/** iOS has no link to the permission page within Health, so the way there is written out. */
+/** iOS has no link to the permission page within Health, so this lists the steps that open it. */
 export function HealthAccessSteps() {
   const {t} = useTranslation();
   const {openHealthApp} = useSystemLinks();

@@ -11,7 +11,7 @@ import {CATEGORY_COLORS} from '../../../../protocol/dataColors';
 import {Logo} from '../../../components/Logo';
 import {useLayout} from '../../../hooks/useLayout';
 import {ILLUSTRATION_COLORS} from '../../../themes/illustrationColors';
-import {FLOATING_SHADOW} from '../../../themes/palettes';
+import {FLOATING_SHADOW} from '../../../themes/floatingShadow';
 
 const WIDTH_PT = 336;
 const HEIGHT_PT = 180;

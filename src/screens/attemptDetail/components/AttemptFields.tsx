@@ -9,7 +9,7 @@ import {formatDayAndTime} from '../../../lib/format/dates';
 import {formatAttemptResult} from '../../../lib/history/formatAttemptResult';
 import type {SyncAttempt} from '../../../lib/sync/SyncAttempt';
 
-function FactRow({title, value}: {title: string; value: string}) {
+function FieldRow({title, value}: {title: string; value: string}) {
   return (
     <ListRow
       title={title}
@@ -22,28 +22,27 @@ function FactRow({title, value}: {title: string; value: string}) {
   );
 }
 
-export function AttemptFacts({attempt}: {attempt: SyncAttempt}) {
+export function AttemptFields({attempt}: {attempt: SyncAttempt}) {
   const {t} = useTranslation();
   const locale = useLocale();
   const today = useToday();
 
   return (
     <RowGroup>
-      <FactRow
+      <FieldRow
         title={t('history:detail.result')}
         value={formatAttemptResult(t, attempt)}
       />
-      <FactRow
+      <FieldRow
         title={t('history:detail.time')}
         value={formatDayAndTime(locale, attempt.startedAtMs, today)}
       />
-      <FactRow
+      <FieldRow
         title={t('history:detail.trigger')}
         value={t(`history:trigger.${attempt.trigger}`)}
       />
-
       {attempt.httpStatus !== null && (
-        <FactRow
+        <FieldRow
           title={t('history:detail.httpStatus')}
           value={String(attempt.httpStatus)}
         />

@@ -70,7 +70,7 @@ function printFileSize(filePath: string): void {
   console.log(`${filePath}: ${sizeMb.toFixed(2)} MB`);
 }
 
-async function main(): Promise<void> {
+async function bundleIos(): Promise<void> {
   buildBundle();
   printFileSize(BUNDLE_PATH);
 
@@ -82,4 +82,4 @@ async function main(): Promise<void> {
   printFileSize(BYTECODE_PATH);
 }
 
-void main();
+void bundleIos();

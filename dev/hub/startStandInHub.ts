@@ -20,7 +20,7 @@ import {ViewServer} from './ViewServer';
 
 const LOOPBACK_HOST = '127.0.0.1';
 
-export interface StandInHubOptions {
+interface StandInHubOptions {
   /** By default, a free port. */
   port?: number;
   clock?: Clock;

@@ -13,7 +13,7 @@ import {
   type Scenario,
 } from '../simulation/scenarios';
 
-export interface ExampleAutomation {
+interface ExampleAutomation {
   scenario: Scenario;
   buttonLabel: string;
   flowTitle: string;

@@ -9,7 +9,7 @@ import {
 import {showAlert} from '../iphone/showAlert';
 import {createPreviewHubClient} from './createPreviewHubClient';
 
-function followBrowserSettings({appearance, locale}: FakeServices): void {
+function bindBrowserSettings({appearance, locale}: FakeServices): void {
   const timeFormat = new Intl.DateTimeFormat(undefined, {hour: 'numeric'});
   locale.languageTags = [...navigator.languages];
   locale.is24HourClock = !timeFormat.resolvedOptions().hour12;
@@ -28,7 +28,7 @@ export function createPreviewServices(
 ): AppServices {
   const {appearance, clipboard, networkStatus, storage} = fakes;
   clipboard.text = TEST_SYNC_URL;
-  followBrowserSettings(fakes);
+  bindBrowserSettings(fakes);
 
   async function showLinkAlert(appName: string): Promise<void> {
     await showAlert(

@@ -32,9 +32,9 @@ export async function loadExport(
   xmlChunks: AsyncIterable<string> | Iterable<string>,
   bounds: TimeBounds = {},
 ): Promise<LoadedExport> {
-  const window = new ReplayWindow(bounds);
-  const topLevelBuffer = new EntryBuffer(window);
-  const correlatedBuffer = new EntryBuffer(window);
+  const replayWindow = new ReplayWindow(bounds);
+  const topLevelBuffer = new EntryBuffer(replayWindow);
+  const correlatedBuffer = new EntryBuffer(replayWindow);
   const warningLog = new WarningLog();
   let entryCount = 0;
 
@@ -67,7 +67,7 @@ export async function loadExport(
       topLevelBuffer.getEntries(),
       correlatedBuffer.getEntries(),
     ),
-    periods: window.getPeriods(),
+    periods: replayWindow.getPeriods(),
     warnings,
   };
 }

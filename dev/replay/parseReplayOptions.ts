@@ -10,7 +10,7 @@ import type {TimeBounds} from './ReplayWindow';
 const USAGE =
   'Usage: npm run -s replay:export -- <export.xml> [--start-time ISO] [--end-time ISO] [--interval-minutes 15]';
 
-export interface ReplayOptions extends TimeBounds {
+interface ReplayOptions extends TimeBounds {
   exportPath: string;
   intervalMinutes: IntervalMinutes;
 }

@@ -20,7 +20,7 @@ import type {FiredFlow} from '../hub/standInApi';
 import {startStandInHub} from '../hub/startStandInHub';
 import type {LoadedExport} from './loadExport';
 
-export type ReplayEvent = {timestamp: string; payload: unknown} | FiredFlow;
+type ReplayEvent = {timestamp: string; payload: unknown} | FiredFlow;
 
 function* generateSyncTimes(
   periods: Interval[],

@@ -23,12 +23,12 @@ export class DayPlan {
     this.generator = mersenne(this.dayNumber);
 
     this.night = {
-      startMs: day.startMs - this.drawInteger(25, 80) * MINUTE_MS,
-      endMs: this.getTimeMs('06:30') + this.drawInteger(0, 45) * MINUTE_MS,
+      startMs: day.startMs - this.generateInteger(25, 80) * MINUTE_MS,
+      endMs: this.getTimeMs('06:30') + this.generateInteger(0, 45) * MINUTE_MS,
     };
 
     const runStartMs = this.getTimeMs('17:30');
-    const runEndMs = runStartMs + this.drawInteger(26, 42) * MINUTE_MS;
+    const runEndMs = runStartMs + this.generateInteger(26, 42) * MINUTE_MS;
     this.run =
       this.dayNumber % 2 === 0 ? {startMs: runStartMs, endMs: runEndMs} : null;
   }
@@ -38,11 +38,11 @@ export class DayPlan {
     return dayjs(`${this.day.date}T${localTime}`).valueOf();
   }
 
-  drawInteger(minimum: number, maximum: number): number {
+  generateInteger(minimum: number, maximum: number): number {
     return uniformInt(this.generator, minimum, maximum);
   }
 
-  drawNumber(minimum: number, maximum: number): number {
+  generateNumber(minimum: number, maximum: number): number {
     return minimum + uniformFloat64(this.generator) * (maximum - minimum);
   }
 }

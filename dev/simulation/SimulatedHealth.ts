@@ -6,7 +6,7 @@ import {HealthEntryQueue} from '../health/HealthEntryQueue';
 import {computeActivitySummary} from './computeActivitySummary';
 import {simulateDay} from './simulateDay';
 
-const HISTORY_DAY_COUNT = 7;
+export const HISTORY_DAY_COUNT = 7;
 
 /**
  * Fills a health store, from a week before `startedAtMs` on. The same `startedAtMs` and
@@ -49,7 +49,7 @@ export class SimulatedHealth {
   }
 
   /** Returns the added entries, and the simulated ones of the date of `timeMs` and the next, saved or not. */
-  getEntriesAround(timeMs: number): SampleEntry[] {
+  getKnownEntries(timeMs: number): SampleEntry[] {
     return [
       ...this.addedEntries,
       ...simulateDay(getLocalDay(timeMs)),
@@ -59,7 +59,7 @@ export class SimulatedHealth {
 
   private saveActivitySummary(timeMs: number): void {
     this.healthSource.setActivitySummary(
-      computeActivitySummary(this.getEntriesAround(timeMs), timeMs),
+      computeActivitySummary(this.getKnownEntries(timeMs), timeMs),
     );
   }
 

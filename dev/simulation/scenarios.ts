@@ -11,13 +11,13 @@ import {simulateRun} from './simulateRun';
 const EXERCISE_DURATION_MS = 30 * MINUTE_MS;
 
 /** Longer than the hub's heart rate cooldown, and than a run. */
-const REST_DURATION_MS = 35 * MINUTE_MS;
+const COOLDOWN_MS = 35 * MINUTE_MS;
 
 /** The stand ring is closed by this hour. */
 const EVENING_HOUR = 21;
 
 /** The time to skip to, and the samples to add at that time. */
-export interface ScenarioEvent {
+interface ScenarioEvent {
   timeMs: number;
   entries: SampleEntry[];
 }
@@ -30,14 +30,17 @@ export interface Scenario {
   createEvent(knownEntries: SampleEntry[], earliestMs: number): ScenarioEvent;
 }
 
-/** Returns the first instant from `earliestMs` on that follows a rest from all `efforts`. */
-function findRestedTimeMs(efforts: SampleEntry[], earliestMs: number): number {
+/** Returns the first instant from `earliestMs` on that is outside `entries` and the cooldown after each. */
+function findTimeAfterCooldownMs(
+  entries: SampleEntry[],
+  earliestMs: number,
+): number {
   let timeMs = earliestMs;
-  for (const effort of efforts.toSorted(
+  for (const entry of entries.toSorted(
     (first, second) => first.startMs - second.startMs,
   )) {
-    if (effort.startMs <= timeMs) {
-      timeMs = Math.max(timeMs, effort.endMs + REST_DURATION_MS);
+    if (entry.startMs <= timeMs) {
+      timeMs = Math.max(timeMs, entry.endMs + COOLDOWN_MS);
     }
   }
   return timeMs;
@@ -94,7 +97,7 @@ export const HIGH_HEART_RATE_SCENARIO: Scenario = {
     const peaks = knownEntries.filter(
       entry => entry.typeId === 'heartRate' && entry.value > 120,
     );
-    const timeMs = findRestedTimeMs(peaks, earliestMs);
+    const timeMs = findTimeAfterCooldownMs(peaks, earliestMs);
 
     return {timeMs, entries: [createEntry('heartRate', 142, timeMs)]};
   },
@@ -105,7 +108,7 @@ export const FINISH_RUN_SCENARIO: Scenario = {
   typeId: 'workout',
   createEvent(knownEntries, earliestMs) {
     const workouts = knownEntries.filter(entry => entry.typeId === 'workout');
-    const timeMs = findRestedTimeMs(
+    const timeMs = findTimeAfterCooldownMs(
       workouts,
       earliestMs + EXERCISE_DURATION_MS,
     );
@@ -132,8 +135,5 @@ export function planScenarioEvent(
   health: SimulatedHealth,
   nowMs: number,
 ): ScenarioEvent {
-  return scenario.createEvent(
-    health.getEntriesAround(nowMs),
-    nowMs + MINUTE_MS,
-  );
+  return scenario.createEvent(health.getKnownEntries(nowMs), nowMs + MINUTE_MS);
 }

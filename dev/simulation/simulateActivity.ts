@@ -18,12 +18,12 @@ function simulateMovement(plan: DayPlan, interval: Interval): SampleEntry[] {
     time => plan.getTimeMs(time) === interval.startMs,
   );
   const stepCount = isWalk
-    ? plan.drawInteger(900, 1200)
-    : plan.drawInteger(5, 60 + (plan.dayNumber % 5) * 15);
+    ? plan.generateInteger(900, 1200)
+    : plan.generateInteger(5, 60 + (plan.dayNumber % 5) * 15);
   const energyKcal = 1 + stepCount * ENERGY_PER_STEP_KCAL;
 
   // The iPhone counts the same steps, except while it lies on a desk.
-  const phoneStepCount = Math.round(stepCount * plan.drawNumber(0.7, 0.98));
+  const phoneStepCount = Math.round(stepCount * plan.generateNumber(0.7, 0.98));
 
   const entries = [
     createEntry('stepCount', stepCount, interval),
@@ -40,8 +40,8 @@ function simulateMovement(plan: DayPlan, interval: Interval): SampleEntry[] {
   ];
   if (isWalk) {
     entries.push(
-      createEntry('appleExerciseTime', plan.drawInteger(7, 10), interval),
-      createEntry('flightsClimbed', plan.drawInteger(1, 5), interval),
+      createEntry('appleExerciseTime', plan.generateInteger(7, 10), interval),
+      createEntry('flightsClimbed', plan.generateInteger(1, 5), interval),
       createEntry('timeInDaylight', 10, interval),
     );
   }
@@ -61,10 +61,10 @@ export function simulateActivity(plan: DayPlan): SampleEntry[] {
     ),
     ...splitInterval(activeHours, HOUR_MS).flatMap(hour => [
       createEntry('appleStandHour', STOOD_VALUE, hour),
-      createEntry('appleStandTime', plan.drawInteger(3, 12), hour),
+      createEntry('appleStandTime', plan.generateInteger(3, 12), hour),
     ]),
     ...splitInterval(plan.day, HOUR_MS).map(hour =>
-      createEntry('basalEnergyBurned', plan.drawNumber(58, 64), hour),
+      createEntry('basalEnergyBurned', plan.generateNumber(58, 64), hour),
     ),
   ];
 }

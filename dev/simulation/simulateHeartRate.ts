@@ -7,18 +7,18 @@ import {splitInterval} from './splitInterval';
 
 const SAMPLING_INTERVAL_MS = 5 * MINUTE_MS;
 
-function drawHeartRate(plan: DayPlan, timeMs: number): number {
+function generateHeartRate(plan: DayPlan, timeMs: number): number {
   if (plan.run && containsInstant(plan.run, timeMs)) {
-    return plan.drawInteger(138, 164);
+    return plan.generateInteger(138, 164);
   }
 
   const isAsleep =
     timeMs < plan.night.endMs || timeMs > plan.getTimeMs('23:00');
-  return isAsleep ? plan.drawInteger(49, 58) : plan.drawInteger(62, 88);
+  return isAsleep ? plan.generateInteger(49, 58) : plan.generateInteger(62, 88);
 }
 
 export function simulateHeartRate(plan: DayPlan): SampleEntry[] {
   return splitInterval(plan.day, SAMPLING_INTERVAL_MS).map(({startMs}) =>
-    createEntry('heartRate', drawHeartRate(plan, startMs), startMs),
+    createEntry('heartRate', generateHeartRate(plan, startMs), startMs),
   );
 }

@@ -98,7 +98,9 @@ export function simulateRoutine(plan: DayPlan): SampleEntry[] {
       const interval = {startMs, endMs: startMs + durationMinutes * MINUTE_MS};
 
       for (const {typeId, min, max} of valueRanges) {
-        entries.push(createEntry(typeId, plan.drawNumber(min, max), interval));
+        entries.push(
+          createEntry(typeId, plan.generateNumber(min, max), interval),
+        );
       }
     }
   }

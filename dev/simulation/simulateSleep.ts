@@ -18,7 +18,7 @@ const SLEEP_CYCLE = [
 /** The Watch's stages and the iPhone's time in bed, all saved on waking. */
 export function simulateSleep(plan: DayPlan): SampleEntry[] {
   const {night} = plan;
-  const inBedMs = night.startMs - plan.drawInteger(6, 20) * MINUTE_MS;
+  const inBedMs = night.startMs - plan.generateInteger(6, 20) * MINUTE_MS;
   const samples: SleepSample[] = [
     {stage: 'inBed', startMs: inBedMs, endMs: night.endMs},
   ];
@@ -26,7 +26,7 @@ export function simulateSleep(plan: DayPlan): SampleEntry[] {
   let startMs = night.startMs;
   while (startMs < night.endMs) {
     for (const {stage, minimumMinutes, maximumMinutes} of SLEEP_CYCLE) {
-      const minutes = plan.drawInteger(minimumMinutes, maximumMinutes);
+      const minutes = plan.generateInteger(minimumMinutes, maximumMinutes);
       const endMs = Math.min(startMs + minutes * MINUTE_MS, night.endMs);
       samples.push({stage, startMs, endMs});
       startMs = endMs;

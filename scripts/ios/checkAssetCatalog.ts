@@ -4,7 +4,7 @@ import path from 'node:path';
 import * as v from 'valibot';
 import {APP_DIRECTORY, listFiles, readJson} from './files';
 
-const ContentsSchema = v.object({
+const contentsSchema = v.object({
   images: v.optional(v.array(v.object({filename: v.optional(v.string())})), []),
 });
 
@@ -14,7 +14,7 @@ export function checkAssetCatalog(): void {
   );
 
   for (const contentsPath of contentsPaths) {
-    const {images} = readJson(contentsPath, ContentsSchema);
+    const {images} = readJson(contentsPath, contentsSchema);
 
     for (const fileName of images.flatMap(image => image.filename ?? [])) {
       const imagePath = path.join(path.dirname(contentsPath), fileName);

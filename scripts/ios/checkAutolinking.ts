@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import {name as podPackageName} from '../../modules/health-kit/package.json';
 import {runReactNativeCli} from './runReactNativeCli';
 
-const CliConfigSchema = v.object({
+const cliConfigSchema = v.object({
   dependencies: v.record(
     v.string(),
     v.object({
@@ -16,7 +16,7 @@ const CliConfigSchema = v.object({
 
 export function checkAutolinking(): void {
   const output = runReactNativeCli(['config', '--platform', 'ios']);
-  const {dependencies} = v.parse(CliConfigSchema, JSON.parse(output));
+  const {dependencies} = v.parse(cliConfigSchema, JSON.parse(output));
 
   assert(
     dependencies[podPackageName]?.platforms.ios,

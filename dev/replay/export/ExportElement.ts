@@ -20,8 +20,8 @@ export class ExportElement {
     return `${name}=${JSON.stringify(this.attributes[name])}`;
   }
 
-  createError(name: string, problem: string): AttributeError {
-    return new AttributeError(`${this.formatAttribute(name)} ${problem}`);
+  createError(name: string, reason: string): AttributeError {
+    return new AttributeError(`${this.formatAttribute(name)} ${reason}`);
   }
 
   hasAttribute(name: string): boolean {

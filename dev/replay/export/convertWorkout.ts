@@ -21,13 +21,13 @@ interface TotalSource {
   unit: string;
 }
 
-const ENERGY: TotalSource = {
+const ENERGY_SOURCE: TotalSource = {
   attributeName: 'totalEnergyBurned',
   statisticTypePrefix: 'HKQuantityTypeIdentifierActiveEnergyBurned',
   unit: 'kcal',
 };
 
-const DISTANCE: TotalSource = {
+const DISTANCE_SOURCE: TotalSource = {
   attributeName: 'totalDistance',
   statisticTypePrefix: 'HKQuantityTypeIdentifierDistance',
   unit: 'm',
@@ -94,8 +94,8 @@ export function convertWorkout(
     ...fields,
     workout: {
       durationSeconds,
-      energyKcal: readTotal(workout, ENERGY),
-      distanceMeters: readTotal(workout, DISTANCE),
+      energyKcal: readTotal(workout, ENERGY_SOURCE),
+      distanceMeters: readTotal(workout, DISTANCE_SOURCE),
     },
   };
 }

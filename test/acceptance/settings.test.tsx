@@ -1,12 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
-import {
-  getScreenTitle,
-  pressButton,
-  renderConnectedApp,
-  submitUrl,
-} from '../support/renderApp';
+import {renderConnectedApp} from '../support/renderApp';
+import {getScreenTitle} from '../support/screenQueries';
 import {SYNC_URL} from '../support/testApp';
+import {pressButton, submitUrl} from '../support/userActions';
 
 it('9. interval setting: registers the background task again and updates Home', async () => {
   const app = await renderConnectedApp();

@@ -1,14 +1,14 @@
 import {screen} from '@testing-library/react-native';
 
+import {renderApp} from '../support/renderApp';
+import {getScreenTitle} from '../support/screenQueries';
+import {SYNC_TOKEN, SYNC_URL} from '../support/testApp';
 import {
-  getScreenTitle,
   pressButton,
-  renderApp,
   setSwitch,
   submitUrl,
   typeText,
-} from '../support/renderApp';
-import {SYNC_TOKEN, SYNC_URL} from '../support/testApp';
+} from '../support/userActions';
 
 it('1. fresh install: shows Welcome and requests no health permission', async () => {
   const app = await renderApp();

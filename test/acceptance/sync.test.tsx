@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {failSync, pressButton, renderConnectedApp} from '../support/renderApp';
+import {renderConnectedApp} from '../support/renderApp';
 import {createRawSleepSample, createSample} from '../support/samples';
+import {failSync, pressButton} from '../support/userActions';
 
 it('6. manual sync: sends three new samples and logs "OK, 3"', async () => {
   const app = await renderConnectedApp(['stepCount', 'heartRate', 'bodyMass']);

@@ -2,11 +2,9 @@ import {screen} from '@testing-library/react-native';
 import {StatusBar} from 'react-native';
 
 import {installNativeStyles} from '../support/installNativeStyles';
-import {
-  getInheritedStyle,
-  renderConnectedApp,
-  runAndSettle,
-} from '../support/renderApp';
+import {renderConnectedApp} from '../support/renderApp';
+import {runAndSettle} from '../support/runAndSettle';
+import {getInheritedStyle} from '../support/screenQueries';
 
 installNativeStyles();
 

@@ -2,15 +2,10 @@ import {screen} from '@testing-library/react-native';
 
 import {connectHub} from '../../src/store/thunks/connectHub';
 import {createFakeServices} from '../fakes/createFakeServices';
-import {
-  getButton,
-  getScreenTitle,
-  mountApp,
-  pressButton,
-  setSwitch,
-  typeText,
-} from '../support/renderApp';
+import {mountApp} from '../support/renderApp';
+import {getButton, getScreenTitle} from '../support/screenQueries';
 import {launchApp, SYNC_URL} from '../support/testApp';
+import {pressButton, setSwitch, typeText} from '../support/userActions';
 
 async function renderChooseData(services = createFakeServices()) {
   const app = await launchApp(services);
@@ -75,15 +70,26 @@ describe('categories', () => {
     expect(screen.getByText('0 of 6 shared')).toBeOnTheScreen();
     expect(screen.getByText('1 type selected')).toBeOnTheScreen();
   });
+});
 
-  it('omit a type that this iOS version lacks, and say so', async () => {
+describe('a type that this iOS version lacks', () => {
+  function renderWithUnsupportedType() {
     const services = createFakeServices();
     services.healthSource.unsupportedTypeIds.add('sleepApneaEvent');
-    await renderChooseData(services);
+    return renderChooseData(services);
+  }
+
+  it('is omitted from its category', async () => {
+    await renderWithUnsupportedType();
 
     await pressButton('Sleep');
 
     expect(getSwitchLabels()).not.toContain('Sleep apnea events');
+  });
+
+  it('is counted in a note', async () => {
+    await renderWithUnsupportedType();
+
     expect(
       screen.getByText('1 more type needs a newer version of iOS.'),
     ).toBeOnTheScreen();

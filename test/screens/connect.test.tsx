@@ -1,19 +1,17 @@
 import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
+import {renderApp, renderConnectedApp} from '../support/renderApp';
+import {getButton, getScreenTitle} from '../support/screenQueries';
+import {SYNC_FAULTS} from '../support/syncFaults';
+import {SYNC_URL} from '../support/testApp';
 import {
   advanceTime,
-  getButton,
-  getScreenTitle,
   pressButton,
-  renderApp,
-  renderConnectedApp,
   returnToApp,
   submitUrl,
   typeText,
-} from '../support/renderApp';
-import {SYNC_FAULTS} from '../support/syncFaults';
-import {SYNC_URL} from '../support/testApp';
+} from '../support/userActions';
 
 async function renderConnect() {
   const app = await renderApp();
@@ -32,13 +30,21 @@ describe('the URL field', () => {
     });
   });
 
-  it('takes the clipboard text without contacting it', async () => {
+  it('takes the trimmed clipboard text', async () => {
     const app = await renderConnect();
     app.clipboard.text = ` ${SYNC_URL}\n`;
 
     await pressButton('Paste from clipboard');
 
     expect(screen.getByLabelText('Sync URL')).toHaveDisplayValue(SYNC_URL);
+  });
+
+  it('sends no ping on paste', async () => {
+    const app = await renderConnect();
+    app.clipboard.text = SYNC_URL;
+
+    await pressButton('Paste from clipboard');
+
     expect(app.hubClient.requests).toEqual([]);
   });
 
@@ -126,11 +132,19 @@ describe('the ping', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
-  it('shows progress until it times out after 10 s', async () => {
+  it('shows progress while it is pending', async () => {
+    const app = await renderConnect();
+    app.hubClient.mode = 'hang';
+
+    await submitUrl(app, SYNC_URL);
+
+    expect(getButton('Checking…')).toBeDisabled();
+  });
+
+  it('times out after 10 s', async () => {
     const app = await renderConnect();
     app.hubClient.mode = 'hang';
     await submitUrl(app, SYNC_URL);
-    expect(getButton('Checking…')).toBeDisabled();
 
     await advanceTime(app, 10_000);
 

@@ -1,13 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '../fakes/createFakeServices';
-import {
-  pressButton,
-  renderAppWithSamples,
-  runAndSettle,
-  setSwitch,
-} from '../support/renderApp';
+import {renderAppWithSamples} from '../support/renderApp';
+import {runAndSettle} from '../support/runAndSettle';
 import {createSample} from '../support/samples';
+import {pressButton, setSwitch} from '../support/userActions';
 
 async function renderHeartCategory() {
   const services = createFakeServices();
@@ -46,6 +43,13 @@ it('sends a newly enabled type at once', async () => {
   await setSwitch('Resting heart rate', true);
 
   expect(screen.getByText('54 bpm · 7:02')).toBeOnTheScreen();
+});
+
+it('counts a newly enabled type', async () => {
+  await renderHeartCategory();
+
+  await setSwitch('Resting heart rate', true);
+
   expect(screen.getByText('2 types shared')).toBeOnTheScreen();
 });
 
@@ -64,6 +68,13 @@ it('clears a disabled type on the hub', async () => {
   await setSwitch('Heart rate', false);
 
   expect(app.hubClient.payloads.at(-1).clearedTypes).toEqual(['heartRate']);
+});
+
+it('hides the value of a disabled type', async () => {
+  await renderHeartCategory();
+
+  await setSwitch('Heart rate', false);
+
   expect(screen.queryByText('72 bpm · 9:28')).toBeNull();
 });
 

@@ -1,14 +1,14 @@
 import {screen} from '@testing-library/react-native';
 
 import {DATA_TYPES} from '../../protocol/catalog';
+import {renderAppWithSamples} from '../support/renderApp';
+import {createSample} from '../support/samples';
 import {
   advanceTime,
   pressButton,
-  renderAppWithSamples,
   setSwitch,
   typeText,
-} from '../support/renderApp';
-import {createSample} from '../support/samples';
+} from '../support/userActions';
 
 async function renderEditorWithEveryType() {
   const app = await renderAppWithSamples({

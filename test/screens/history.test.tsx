@@ -2,16 +2,14 @@ import {screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '../fakes/createFakeServices';
 import {
-  failSync,
-  getScreenTitle,
   mountApp,
-  pressButton,
   renderAppWithSamples,
   renderConnectedApp,
-  returnToApp,
 } from '../support/renderApp';
 import {createSample} from '../support/samples';
+import {getScreenTitle} from '../support/screenQueries';
 import {launchConnectedApp, runSyncToEnd} from '../support/testApp';
+import {failSync, pressButton, returnToApp} from '../support/userActions';
 
 async function openAttempt(name) {
   await pressButton('History');
@@ -41,20 +39,33 @@ describe('the list', () => {
       'Syncs in the last 24 hours. Delivered: 1. Failed: 1. Skipped: 0.',
     );
   });
+});
 
-  it('renders only the visible rows of a full log', async () => {
+describe('a full log', () => {
+  async function renderAppWithFullLog() {
     const app = await launchConnectedApp(['heartRate']);
     for (let index = 0; index < 200; index++) {
       await runSyncToEnd(app);
     }
     await mountApp(app);
+  }
+
+  it('renders only its visible rows', async () => {
+    await renderAppWithFullLog();
+
+    await pressButton('History');
+
+    expect(screen.getAllByText('OK, 0 values').length).toBeLessThan(20);
+  });
+
+  it('states the retention limit', async () => {
+    await renderAppWithFullLog();
 
     await pressButton('History');
 
     expect(
       screen.getByText('Only the latest 200 syncs are kept.'),
     ).toBeOnTheScreen();
-    expect(screen.getAllByText('OK, 0 values').length).toBeLessThan(20);
   });
 });
 

@@ -2,17 +2,16 @@ import {screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 
 import {createFakeServices} from '../fakes/createFakeServices';
+import {renderConnectedApp} from '../support/renderApp';
+import {runAndSettle} from '../support/runAndSettle';
+import {createSample} from '../support/samples';
+import {getButton, getScreenTitle} from '../support/screenQueries';
 import {
   advanceTime,
   failSync,
-  getButton,
-  getScreenTitle,
   pressButton,
-  renderConnectedApp,
   returnToApp,
-  runAndSettle,
-} from '../support/renderApp';
-import {createSample} from '../support/samples';
+} from '../support/userActions';
 
 describe('the status card', () => {
   it('shows the connection, the last sync, the interval and the type count', async () => {
@@ -59,9 +58,14 @@ describe('the status card', () => {
     expect(screen.getByText('Error')).toBeOnTheScreen();
   });
 
-  it('shows Not set and leads to Connect when the keychain has lost the URL', async () => {
+  it('shows Not set when the keychain has no URL', async () => {
     await failSync(await renderConnectedApp(), 'missingUrl');
+
     expect(screen.getByText('Not set')).toBeOnTheScreen();
+  });
+
+  it('leads to Connect when the keychain has no URL', async () => {
+    await failSync(await renderConnectedApp(), 'missingUrl');
 
     await pressButton('Connect');
 
@@ -80,6 +84,15 @@ describe('a manual sync', () => {
     await pressButton('Sync now');
 
     expect(screen.getByRole('alert')).toHaveTextContent('1 value sent');
+  });
+
+  it('reports why it was skipped', async () => {
+    const app = await renderConnectedApp();
+    app.healthSource.isLocked = true;
+
+    await pressButton('Sync now');
+
+    expect(screen.getByText('iPhone was locked')).toBeOnTheScreen();
   });
 
   it('starts when the list is pulled down', async () => {
@@ -176,13 +189,4 @@ describe('banners', () => {
       expect(app.systemLinks.openedLinks).toEqual(['appSettings']);
     },
   );
-});
-
-it('says why a manual sync was skipped', async () => {
-  const app = await renderConnectedApp();
-  app.healthSource.isLocked = true;
-
-  await pressButton('Sync now');
-
-  expect(screen.getByText('iPhone was locked')).toBeOnTheScreen();
 });

@@ -1,18 +1,14 @@
 import {screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '../fakes/createFakeServices';
-import {
-  getScreenTitle,
-  pressButton,
-  renderAppWithSamples,
-  renderConnectedApp,
-  returnToApp,
-} from '../support/renderApp';
+import {renderAppWithSamples, renderConnectedApp} from '../support/renderApp';
 import {
   createActivitySummary,
   createRawSleepSample,
   createSample,
 } from '../support/samples';
+import {getScreenTitle} from '../support/screenQueries';
+import {pressButton, returnToApp} from '../support/userActions';
 
 const NIGHT = [
   createRawSleepSample('core', '2027-01-08T23:00', '2027-01-09T05:20'),
@@ -38,13 +34,18 @@ describe('the value list', () => {
     heartRate: [createSample(72, '2027-01-09T09:28')],
   };
 
-  it('shows each value with its unit and time, newest first', async () => {
+  it('shows the newest value first', async () => {
     await renderAppWithSamples(SAMPLES);
 
     const [firstValue, secondValue] =
       screen.getAllByText(/^[\d,]+ (bpm|steps)$/);
     expect(firstValue).toHaveTextContent('72 bpm');
     expect(secondValue).toHaveTextContent('6,418 steps');
+  });
+
+  it('shows the time of each value', async () => {
+    await renderAppWithSamples(SAMPLES);
+
     expect(screen.getByText('9:28')).toBeOnTheScreen();
     expect(screen.getByText('Today, until 9:20')).toBeOnTheScreen();
   });

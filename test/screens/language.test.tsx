@@ -3,16 +3,14 @@ import {screen} from '@testing-library/react-native';
 import {createI18n} from '../../src/i18n/createI18n';
 import {createFakeServices} from '../fakes/createFakeServices';
 import {
-  getButton,
-  getInheritedStyle,
-  pressButton,
   renderApp,
   renderAppWithSamples,
   renderConnectedApp,
-  returnToApp,
 } from '../support/renderApp';
 import {createSample} from '../support/samples';
+import {getButton, getInheritedStyle} from '../support/screenQueries';
 import {createRelaunchServices} from '../support/testApp';
+import {pressButton, returnToApp} from '../support/userActions';
 
 const SAMPLES = {bodyMass: [createSample(64.5, '2027-01-09T07:25')]};
 
@@ -28,7 +26,7 @@ function createServicesWithLanguages(languageTags) {
   return services;
 }
 
-it('offers System, which is the default, and 13 languages', async () => {
+it('offers System and 13 languages', async () => {
   await renderConnectedApp();
   await pressButton('Settings');
 
@@ -36,6 +34,14 @@ it('offers System, which is the default, and 13 languages', async () => {
 
   const options = screen.getAllByRole('button', {name: /^(?!Back)/});
   expect(options).toHaveLength(14);
+});
+
+it('selects System by default', async () => {
+  await renderConnectedApp();
+  await pressButton('Settings');
+
+  await pressButton('Language');
+
   expect(getButton('System')).toBeSelected();
 });
 

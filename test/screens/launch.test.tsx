@@ -3,20 +3,16 @@ import {screen} from '@testing-library/react-native';
 import {healthSupportDetected} from '../../src/store/slices/sessionSlice';
 import {connectHub} from '../../src/store/thunks/connectHub';
 import {createFakeServices} from '../fakes/createFakeServices';
-import {
-  getButton,
-  getScreenTitle,
-  pressButton,
-  renderApp,
-  renderConnectedApp,
-  runAndSettle,
-} from '../support/renderApp';
+import {renderApp, renderConnectedApp} from '../support/renderApp';
+import {runAndSettle} from '../support/runAndSettle';
+import {getButton, getScreenTitle} from '../support/screenQueries';
 import {
   createRelaunchServices,
   launchApp,
   launchConnectedApp,
   SYNC_URL,
 } from '../support/testApp';
+import {pressButton} from '../support/userActions';
 
 describe('launch', () => {
   it('shows only the logo while the stored state loads', async () => {

@@ -1,13 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {installNativeStyles} from '../support/installNativeStyles';
-import {
-  getButton,
-  pressButton,
-  renderApp,
-  renderConnectedApp,
-  runAndSettle,
-} from '../support/renderApp';
+import {renderApp, renderConnectedApp} from '../support/renderApp';
+import {runAndSettle} from '../support/runAndSettle';
+import {getButton} from '../support/screenQueries';
+import {pressButton} from '../support/userActions';
 
 installNativeStyles();
 

@@ -1,14 +1,10 @@
 import {screen} from '@testing-library/react-native';
 
 import {version} from '../../package.json';
-import {
-  getButton,
-  getScreenTitle,
-  pressButton,
-  renderConnectedApp,
-  setSwitch,
-} from '../support/renderApp';
+import {renderConnectedApp} from '../support/renderApp';
+import {getButton, getScreenTitle} from '../support/screenQueries';
 import {SYNC_URL} from '../support/testApp';
+import {pressButton, setSwitch} from '../support/userActions';
 
 async function renderSettings() {
   const app = await renderConnectedApp(['heartRate']);
@@ -17,7 +13,7 @@ async function renderSettings() {
 }
 
 describe('the interval', () => {
-  it('has six options, of which 15 minutes is the default', async () => {
+  it('has six options', async () => {
     await renderSettings();
 
     const labels = screen
@@ -31,6 +27,11 @@ describe('the interval', () => {
       '30 min',
       '60 min',
     ]);
+  });
+
+  it('is 15 minutes by default', async () => {
+    await renderSettings();
+
     expect(getButton('15 min')).toBeSelected();
   });
 
@@ -60,35 +61,51 @@ it('stops observing Health when live sending is turned off', async () => {
   expect(app.healthSource.observedIdentifiers).toEqual([]);
 });
 
-it('applies the chosen theme to what iOS draws', async () => {
-  const app = await renderSettings();
+it('marks the chosen theme', async () => {
+  await renderSettings();
 
   await pressButton('Dark');
 
   expect(getButton('Dark')).toBeSelected();
+});
+
+it('applies the chosen theme to native views', async () => {
+  const app = await renderSettings();
+
+  await pressButton('Dark');
+
   expect(app.appearance.themePreference).toBe('dark');
 });
 
-it('states read-only use, the medical notice and the version in About', async () => {
+it.each([
+  {topic: 'read-only statement', expected: /never writes or changes/},
+  {topic: 'medical notice', expected: /^Not a medical device/},
+  {topic: 'version', expected: `Version ${version}`},
+])('shows the $topic in About', async ({expected}) => {
   await renderSettings();
 
   await pressButton('About');
 
-  expect(screen.getByText(/never writes or changes/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Not a medical device/)).toBeOnTheScreen();
-  expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 describe('Disconnect', () => {
-  it('erases nothing if the user cancels', async () => {
+  it('asks for confirmation', async () => {
     const app = await renderSettings();
-    app.dialogs.isConfirmed = false;
 
     await pressButton('Disconnect');
 
     expect(app.dialogs.confirmations).toMatchObject([
       {title: 'Disconnect from your Homey?'},
     ]);
+  });
+
+  it('erases nothing if the user cancels', async () => {
+    const app = await renderSettings();
+    app.dialogs.isConfirmed = false;
+
+    await pressButton('Disconnect');
+
     expect(app.keychain.syncUrl).toBe(SYNC_URL);
     expect(getScreenTitle()).toBe('Settings');
   });

@@ -1,17 +1,12 @@
 import {screen} from '@testing-library/react-native';
 
 import {createFakeServices} from '../fakes/createFakeServices';
-import {
-  getButton,
-  getScreenTitle,
-  mountApp,
-  pressButton,
-  renderConnectedApp,
-  returnToApp,
-  runAndSettle,
-} from '../support/renderApp';
+import {mountApp, renderConnectedApp} from '../support/renderApp';
+import {runAndSettle} from '../support/runAndSettle';
 import {createSample} from '../support/samples';
+import {getButton, getScreenTitle} from '../support/screenQueries';
 import {launchConnectedApp} from '../support/testApp';
+import {pressButton, returnToApp} from '../support/userActions';
 
 async function openTroubleshooting() {
   await pressButton('Settings');

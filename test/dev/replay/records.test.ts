@@ -49,7 +49,7 @@ it('reads a percentage up to 1 as a fraction', async () => {
   expect(loadedExport).toMatchObject({entries: [{value: 1}], warnings: []});
 });
 
-it('reads a percentage above 1 as percent and says so', async () => {
+it('reads a percentage above 1 as percent, with a warning', async () => {
   const loadedExport = await loadElements([
     createRecordXml({...OXYGEN, value: 97}),
   ]);

@@ -36,6 +36,9 @@ describe('the replay of one day', () => {
 
   it('prints a request every 15 minutes and one at the end of the day', () => {
     expect(payloads).toHaveLength(97);
+  });
+
+  it('prints a request as its timestamp and its payload', () => {
     expect(events[1]).toEqual({
       timestamp: '2027-01-08T23:15:00.000Z',
       payload: {version: 1, sentAt: '2027-01-09T00:15:00+01:00', values: []},

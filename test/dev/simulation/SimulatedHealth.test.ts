@@ -35,13 +35,21 @@ it('has samples in all 11 categories', () => {
   ).toBe(11);
 });
 
-it('holds the past week and nothing from the future', async () => {
+it('starts a week before the start time', async () => {
   const {health, healthSource} = createSimulation();
 
   health.advanceTo(START_MS);
 
   const samples = await queryStepSamples(healthSource);
   expect(samples[0].startMs).toBe(Date.parse('2027-01-02T07:20'));
+});
+
+it('saves no sample from the future', async () => {
+  const {health, healthSource} = createSimulation();
+
+  health.advanceTo(START_MS);
+
+  const samples = await queryStepSamples(healthSource);
   expect(samples.at(-1).endMs).toBe(Date.parse('2027-01-09T09:30'));
 });
 

@@ -103,6 +103,19 @@ describe('the live trigger', () => {
     });
   });
 
+  it('is not recorded as a background sync if it fires while the app opens', async () => {
+    const app = await launchBackgroundAppWithNewData();
+    app.hubClient.nextModes.push('500');
+    app.healthSource.fireObserver('heartRate');
+    await flushPromises();
+
+    app.appState.setActive(true);
+    await app.clock.advanceTime(MINUTE_MS);
+
+    expect(getAttempts(app)[0].trigger).toBe('live');
+    expect(app.store.getState().syncProgress.lastBackgroundSyncAtMs).toBeNull();
+  });
+
   it('is acknowledged only after the state is in storage', async () => {
     const app = await launchBackgroundAppWithNewData();
 

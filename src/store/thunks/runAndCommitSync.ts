@@ -26,7 +26,7 @@ export function runAndCommitSync(
   signal: AbortSignal,
 ): AppThunk<SyncAttempt | null> {
   return async (dispatch, getState, {services, persistence}) => {
-    const isInBackground = !services.appState.isActive();
+    const isStartedInBackground = !services.appState.isActive();
     let attempt: SyncAttempt | null = null;
 
     await services.backgroundScheduler.runWithBackgroundTime(async () => {
@@ -47,7 +47,9 @@ export function runAndCommitSync(
 
         attempt = outcome.attempt;
         dispatch(syncFinished(outcome));
-        if (isInBackground) {
+
+        // Observers also fire while the user opens the app, just before it becomes active.
+        if (isStartedInBackground && !services.appState.isActive()) {
           dispatch(backgroundSyncFinished(attempt.finishedAtMs));
         }
         await persistence.flushState();

@@ -75,6 +75,7 @@ function expectSyncUrlOnlyInKeychain({hub, services, state}) {
 
 /** A full sync hides a missed change. This deletes a sample, syncs as usual, and repeats an old request. */
 async function simulateLateChanges(simulation) {
+  const deletedSample = simulation.samples.at(-1);
   const steps = [
     {kind: 'deleteSample', index: 0},
     {kind: 'sync', trigger: 'interval'},
@@ -83,6 +84,12 @@ async function simulateLateChanges(simulation) {
 
   for (const step of steps) {
     await simulation.runStep(() => STEPS[step.kind].apply(simulation, step));
+  }
+
+  // An anchored query reports no change before its lower bound. The next full sync corrects that.
+  const anchor = simulation.state.syncProgress.anchors[deletedSample?.typeId];
+  if (anchor && deletedSample.endMs < anchor.lowerBoundMs) {
+    await simulation.runCleanFullSync();
   }
 }
 

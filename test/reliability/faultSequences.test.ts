@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import {getLocalDay} from '../../src/lib/time/localTime';
 import {computeExpectedValue, UNSPECIFIED} from './computeExpectedValue';
 import {
   expectNoLateFlow,
@@ -12,6 +13,7 @@ import {anySequence, STEPS} from './steps';
 
 const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 80);
 const SEED = Number(process.env.SEED ?? 1);
+const FINAL_STEPS_DURATION_MS = 20 * 60_000;
 const TIMEOUT_MS = 60_000 + SEQUENCE_COUNT * 500;
 
 /** An ordinary morning, and the evenings before daylight saving time starts and ends in Berlin. */
@@ -73,6 +75,12 @@ function expectSyncUrlOnlyInKeychain({hub, services, state}) {
   expect(texts).not.toContain(hub.token);
 }
 
+/** The hub is compared minutes after its last sync, which has to be on the same date. */
+function skipImminentMidnight(clock) {
+  const {startMs} = getLocalDay(clock.getNowMs() + FINAL_STEPS_DURATION_MS);
+  clock.setTime(Math.max(clock.getNowMs(), startMs));
+}
+
 /** A full sync hides a missed change. This deletes a sample, syncs as usual, and repeats an old request. */
 async function simulateLateChanges(simulation) {
   const deletedSample = simulation.samples.at(-1);
@@ -121,6 +129,7 @@ it(
             STEPS[step.kind].apply(simulation, step, stepIndex),
           );
         }
+        skipImminentMidnight(simulation.services.clock);
         await simulation.runCleanFullSync();
 
         expectHubEqualsHealthStore(simulation);

@@ -16,6 +16,21 @@ export function isValidOnDate(record: HealthRecord, date: string): boolean {
   return !isDailyRecord(record) || getLocalDate(record.start) === date;
 }
 
+/** Whether travel has moved every sample of a daily average or extreme to the date of `pastRecord`. */
+export function isMovedToPastDate(
+  record: HealthRecord | undefined,
+  pastRecord: HealthRecord,
+): boolean {
+  const {aggregation} = getDataType(pastRecord.type);
+  if (!record || aggregation === 'sum' || aggregation === 'latest') {
+    return false;
+  }
+  return (
+    Date.parse(record.end) <= Date.parse(pastRecord.end) &&
+    getRecordDate(record) > getRecordDate(pastRecord)
+  );
+}
+
 /** Returns what `record` means on `date`. Another date's total is 0, and its statistic is null. */
 export function getRecordOnDate(
   record: HealthRecord,

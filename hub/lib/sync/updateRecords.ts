@@ -1,7 +1,7 @@
 import type {TypeId} from '../../protocol/catalog';
 import type {SleepSummary, SyncPayload} from '../../protocol/payload';
 import {getTypeMetrics} from '../metrics';
-import {isValidOnDate} from '../state/dailyRecords';
+import {isMovedToPastDate, isValidOnDate} from '../state/dailyRecords';
 import {mergeHistory} from '../state/history';
 import type {HealthRecord, HubState} from '../state/HubState';
 
@@ -57,12 +57,15 @@ export function updateRecords(
       }
     }
 
+    const lastRecord = typeRecords.at(-1);
     const currentRecord = typeRecords.findLast(record =>
       isValidOnDate(record, today),
     );
     if (currentRecord) {
       records[typeId] = currentRecord;
       currentRecords.push(currentRecord);
+    } else if (lastRecord && isMovedToPastDate(records[typeId], lastRecord)) {
+      records[typeId] = lastRecord;
     }
   }
 

@@ -7,6 +7,7 @@ import {
 import {useRef} from 'react';
 
 import {useBottomInset} from '../hooks/useBottomInset';
+import {ListCell} from './ListCell';
 import {ScrollFrame} from './ScrollFrame';
 
 /** By default FlashList follows a row that moves, which scrolls the header away when rows are reordered. */
@@ -32,6 +33,7 @@ export function ScreenList<Row extends {kind: string}>(
     <ScrollFrame>
       <FlashList
         ref={listRef}
+        CellRendererComponent={ListCell}
         contentContainerStyle={{paddingBottom}}
         drawDistance={DRAW_DISTANCE_PT}
         maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}

@@ -34,6 +34,12 @@ const ICON_PACKAGE_ROOT = {
   message:
     'The package root adds 2 MB to the bundle. Import lucide-react-native/icons/<name>.',
 };
+const INTERRUPTIBLE_RENDERING = {
+  regex: '^react$',
+  importNames: ['startTransition', 'useDeferredValue', 'useTransition'],
+  message:
+    'FlashList changes its layouts during render, so it crashes after an interrupted one.',
+};
 const REACT_NATIVE_AND_JEST = {
   regex:
     '^(react$|@?react-native|@react-navigation/|nativewind|@?jest|@testing-library/)',
@@ -56,6 +62,7 @@ const PHONE_RESTRICTIONS = [
   NATIVE_SERVICE_MODULES,
   NATIVE_ADAPTERS,
   ICON_PACKAGE_ROOT,
+  INTERRUPTIBLE_RENDERING,
 ];
 
 const BUILT_INS_ABSENT_ON_HERMES = {

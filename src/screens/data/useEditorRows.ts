@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 
 import type {Category} from '../../../protocol/catalog';
 import {useLocale} from '../../contexts/LocaleProvider';
@@ -16,10 +16,7 @@ export function useEditorRows() {
   const typeIds = useAppSelector(state => state.session.supportedTypeIds);
   const [query, setQuery] = useState('');
   const [expandedCategories, setExpandedCategories] = useState<Category[]>([]);
-
-  // The field shows a keystroke at once, and the next keystroke interrupts the rendering of its rows.
-  const deferredQuery = useDeferredValue(query);
-  const isSearching = deferredQuery.trim() !== '';
+  const isSearching = query.trim() !== '';
 
   const groups = useMemo(() => groupTypesByCategory(typeIds), [typeIds]);
   const searchTypes = useMemo(
@@ -29,9 +26,9 @@ export function useEditorRows() {
   const rows = useMemo(
     () =>
       isSearching
-        ? createSearchResultRows(searchTypes(deferredQuery))
+        ? createSearchResultRows(searchTypes(query))
         : createCategoryRows(groups, expandedCategories),
-    [deferredQuery, expandedCategories, groups, isSearching, searchTypes],
+    [expandedCategories, groups, isSearching, query, searchTypes],
   );
 
   const toggleCategory = useCallback((category: Category) => {

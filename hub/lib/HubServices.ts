@@ -108,6 +108,8 @@ export interface DeviceServices {
     value: string | number | null,
   ): Promise<void>;
   setWarning(message: string | null): Promise<unknown>;
+  /** Resolves to one entry for each of the device's Flows that starts with this trigger card. */
+  getFlowArgumentValues(cardId: string): Promise<Record<string, unknown>[]>;
   triggerFlow(
     cardId: string,
     tokens: FlowTokens,

@@ -27,7 +27,20 @@ it('declares each capability with the type of value that it receives', async () 
 });
 
 it('declares each trigger with exactly the tokens that it receives', async () => {
-  const hub = await startTestHub();
+  const metric = {id: 'bodyMass'};
+  const hub = await startTestHub({
+    flows: [
+      {triggerId: 'value_updated', argumentValues: {metric}},
+      {
+        triggerId: 'value_above_threshold',
+        argumentValues: {numericMetric: metric, threshold: 100},
+      },
+      {
+        triggerId: 'value_below_threshold',
+        argumentValues: {fallingMetric: metric, threshold: 100},
+      },
+    ],
+  });
   const triggerFlow = jest.spyOn(hub.device, 'triggerFlow');
 
   await hub.postPayload(createFullPayload('2027-01-07', 70));

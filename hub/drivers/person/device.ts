@@ -38,6 +38,11 @@ class PersonDevice extends Homey.Device implements DeviceServices {
     return (this.getData() as {id: string}).id;
   }
 
+  getFlowArgumentValues(cardId: string): Promise<Record<string, unknown>[]> {
+    const card = this.homey.flow.getDeviceTriggerCard(cardId);
+    return card.getArgumentValues(this) as Promise<Record<string, unknown>[]>;
+  }
+
   async triggerFlow(
     cardId: string,
     tokens: FlowTokens,

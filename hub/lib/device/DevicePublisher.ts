@@ -1,6 +1,6 @@
 import {formatTimestamp} from '../../protocol/timestamps';
 import type {HubEvent} from '../events/HubEvent';
-import {TRIGGER_CARDS} from '../flow/triggerCards';
+import {createTriggerCalls, removeUnwatchedCalls} from '../flow/triggerCalls';
 import type {DeviceServices, HubServices} from '../HubServices';
 import {getCapabilityId, METRICS} from '../metrics';
 import {formatTextValue} from '../metrics/formatMetricValue';
@@ -65,7 +65,7 @@ export class DevicePublisher {
       );
 
       await Promise.all([
-        ...events.flatMap(event => this.triggerFlows(event, snapshot)),
+        this.triggerFlows(events, snapshot),
         this.runStep('set the warning', () => this.updateWarning(warning)),
         this.runStep('refresh widgets', () => this.refreshWidgets()),
       ]);
@@ -105,25 +105,25 @@ export class DevicePublisher {
     }
   }
 
-  private triggerFlows(
-    hubEvent: HubEvent,
+  private async triggerFlows(
+    events: readonly HubEvent[],
     snapshot: HealthSnapshot,
-  ): Promise<void>[] {
-    const context = {snapshot, localizer: this.localizer};
-    const steps: Promise<void>[] = [];
+  ): Promise<void> {
+    // If this step fails, every call is made, so that no Flow is missed.
+    let calls = createTriggerCalls(events);
+    await this.runStep('read the arguments of the Flows', async () => {
+      calls = await removeUnwatchedCalls(calls, this.device);
+    });
 
-    for (const card of TRIGGER_CARDS) {
-      const event = card.selectEvent(hubEvent);
-      if (event) {
-        const step = this.runStep(`trigger card ${card.id}`, () => {
+    const context = {snapshot, localizer: this.localizer};
+    await Promise.all(
+      calls.map(({card, event}) =>
+        this.runStep(`trigger card ${card.id}`, () => {
           const tokens = card.createTokens(event, context);
           return this.device.triggerFlow(card.id, tokens, event);
-        });
-        steps.push(step);
-      }
-    }
-
-    return steps;
+        }),
+      ),
+    );
   }
 
   private async updateWarning(warning: string | null): Promise<void> {

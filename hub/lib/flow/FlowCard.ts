@@ -22,6 +22,8 @@ export interface FlowCard {
 export interface TriggerCard<
   Event extends HubEvent = HubEvent,
 > extends FlowCard {
+  /** The argument in which a Flow chooses the value that it watches, if the card has one. */
+  metricArgumentName?: ArgumentName;
   /** Returns `event` if it concerns this card. */
   selectEvent(event: HubEvent): Event | null;
   createTokens(event: Event, context: FlowContext): FlowTokens;

@@ -48,6 +48,7 @@ function createThresholdCard(
   return defineTriggerCard<ThresholdEvent>({
     id,
     argumentNames: [metricArgumentName, 'threshold'],
+    metricArgumentName,
     tokenTypes: EVENT_TOKEN_TYPES,
     selectEvent: event => (event.kind === eventKind ? event : null),
     createTokens: createEventTokens,
@@ -64,6 +65,7 @@ export const VALUE_TRIGGERS = [
   defineTriggerCard<ValueUpdatedEvent>({
     id: 'value_updated',
     argumentNames: ['metric'],
+    metricArgumentName: 'metric',
     tokenTypes: EVENT_TOKEN_TYPES,
     selectEvent: event => (event.kind === 'valueUpdated' ? event : null),
     createTokens: createEventTokens,

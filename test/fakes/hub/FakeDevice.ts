@@ -81,6 +81,12 @@ export class FakeDevice implements DeviceServices {
     this.warning = message;
   }
 
+  async getFlowArgumentValues(
+    cardId: string,
+  ): Promise<Record<string, unknown>[]> {
+    return this.flow.getArgumentValues(this.deviceId, cardId);
+  }
+
   async triggerFlow(
     cardId: string,
     tokens: FlowTokens,

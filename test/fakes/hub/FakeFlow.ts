@@ -58,17 +58,23 @@ export class FakeFlow extends Emitter<FiredFlow> implements FlowServices {
     this.flowsByDeviceId.set(deviceId, flows);
   }
 
+  getArgumentValues(
+    deviceId: string,
+    triggerId: string,
+  ): Record<string, unknown>[] {
+    return (this.flowsByDeviceId.get(deviceId) ?? [])
+      .filter(flow => flow.triggerId === triggerId)
+      .map(flow => flow.argumentValues);
+  }
+
   triggerCard(
     deviceId: string,
     triggerId: string,
     tokens: FlowTokens,
     event: HubEvent,
   ): void {
-    for (const flow of this.flowsByDeviceId.get(deviceId) ?? []) {
-      if (
-        flow.triggerId === triggerId &&
-        this.runCard(deviceId, triggerId, flow.argumentValues, event)
-      ) {
+    for (const argumentValues of this.getArgumentValues(deviceId, triggerId)) {
+      if (this.runCard(deviceId, triggerId, argumentValues, event)) {
         const timestamp = new Date(this.clock.getNowMs()).toISOString();
         const firedFlow = {timestamp, triggerId, tokens};
 

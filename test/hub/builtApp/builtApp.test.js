@@ -175,6 +175,16 @@ it("passes a trigger's state to its run listener", async () => {
   assert.equal(await card.runListener(argumentValues, state), true);
 });
 
+it("reads the arguments of a device's Flows", async () => {
+  const {homey, device} = await startBuiltApp();
+  const card = homey.flow.getDeviceTriggerCard('value_updated');
+  card.argumentValues = [{metric: {id: 'bodyMass'}}];
+
+  assert.deepEqual(await device.getFlowArgumentValues('value_updated'), [
+    {metric: {id: 'bodyMass'}},
+  ]);
+});
+
 it('receives a webhook message on Homey Cloud', async () => {
   const {homey, device} = await startBuiltApp('cloud');
   const {searchParams} = new URL(device.settings.remoteUrl);

@@ -3,6 +3,7 @@ const {EventEmitter} = require('node:events');
 class FakeCard {
   runListener = null;
   autocompleteNames = [];
+  argumentValues = [];
   triggerCalls = [];
 
   registerRunListener(listener) {
@@ -11,6 +12,13 @@ class FakeCard {
 
   registerArgumentAutocompleteListener(name) {
     this.autocompleteNames.push(name);
+  }
+
+  async getArgumentValues(device) {
+    if (!device) {
+      throw new Error('getArgumentValues needs the device argument');
+    }
+    return this.argumentValues;
   }
 
   async trigger(device, tokens, state) {

@@ -1,5 +1,8 @@
 import {MINUTE_MS} from './durations';
 
+/** The largest difference between two devices' clocks that is not a delay or a wrong date. */
+export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
+
 const DATE_LENGTH = 'YYYY-MM-DD'.length;
 const DATE_TIME_LENGTH = 'YYYY-MM-DDTHH:mm:ss'.length;
 

@@ -114,6 +114,15 @@ describe('heart rate', () => {
     expect(payload.values[0]).not.toHaveProperty('details');
   });
 
+  it('is not hidden by a sample from a device whose clock is an hour ahead', async () => {
+    const payload = await getFirstPayload('heartRate', [
+      createSample(72, '2027-01-09T10:10'),
+      createSample(150, '2027-01-09T09:29'),
+    ]);
+
+    expect(payload.values).toMatchObject([{value: 150}]);
+  });
+
   it('does not repeat a delivered peak', async () => {
     const app = await launchConnectedApp(['heartRate']);
     app.healthSource.addSample(

@@ -1,6 +1,7 @@
 import {DAY_MS} from '../../protocol/durations';
+import {MAX_CLOCK_SKEW_MS} from '../../protocol/timestamps';
 import type {HubState} from '../state/HubState';
-import {MAX_CLOCK_SKEW_MS, type PhoneTime} from '../state/phoneTime';
+import type {PhoneTime} from '../state/phoneTime';
 
 /** The range and default of the device setting. */
 export const MAX_EVENT_AGE_MINUTES = {min: 5, default: 90, max: 720};

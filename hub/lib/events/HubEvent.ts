@@ -23,13 +23,20 @@ export interface ValueUpdatedEvent {
   timestamp: string;
 }
 
+export interface WorkoutEndedEvent {
+  kind: 'workoutEnded';
+  workout: WorkoutValue;
+  /** The activities under which other sources' records of this workout were already reported. */
+  earlierActivities: string[];
+}
+
 /** Something that happened. Each Flow's arguments decide whether it starts that Flow. */
 export type HubEvent =
   | ThresholdEvent
   | ValueUpdatedEvent
+  | WorkoutEndedEvent
   | {kind: 'wokeUp'; summary: SleepSummary; earlierWakeUps: WakeUp[]}
   | {kind: 'sleepUpdated'; summary: SleepSummary}
-  | {kind: 'workoutEnded'; workout: WorkoutValue}
   | {kind: 'silenceGrew'; previousHours: number; hours: number}
   | {kind: 'dataResumed'; hours: number};
 

@@ -1,35 +1,46 @@
-import {parseInterval, type Interval} from '../../protocol/Interval';
+import {parseInterval} from '../../protocol/Interval';
 import type {WorkoutValue} from '../../protocol/payload';
+import type {HubState} from '../state/HubState';
 import {EVENT_RETENTION_MS, isFresh, type EventContext} from './EventContext';
-import type {HubEvent} from './HubEvent';
+import type {WorkoutEndedEvent} from './HubEvent';
 import {isSameOccurrence} from './isSameOccurrence';
 
-const MAX_INTERVAL_COUNT = 100;
+const MAX_WORKOUT_COUNT = 100;
 
-/** Reports each fresh workout that overlaps no known one, so two sources count as one workout. */
+/**
+ * Overlapping records are one workout from several sources, which can disagree on its activity.
+ * Reports each activity of a fresh workout once, starting with that of its longest record.
+ */
 export function detectWorkoutEvents(
   workouts: readonly WorkoutValue[],
   context: EventContext,
-): {events: HubEvent[]; workoutIntervals: Interval[]} {
-  const knownIntervals = [...context.state.workoutIntervals];
-  const events: HubEvent[] = [];
+): {events: WorkoutEndedEvent[]} & Pick<HubState, 'reportedWorkouts'> {
+  const events: WorkoutEndedEvent[] = [];
+  const reportedWorkouts = context.state.reportedWorkouts.filter(
+    ({endMs}) => context.hubNowMs - endMs <= EVENT_RETENTION_MS,
+  );
+  const freshWorkouts = workouts
+    .filter(({end}) => isFresh(Date.parse(end), context))
+    .sort(
+      (left, right) =>
+        right.details.durationMinutes - left.details.durationMinutes,
+    );
 
-  for (const workout of workouts) {
+  for (const workout of freshWorkouts) {
     const interval = parseInterval(workout.start, workout.end);
-    if (knownIntervals.some(known => isSameOccurrence(known, interval))) {
-      continue;
-    }
+    const earlierActivities = reportedWorkouts
+      .filter(reported => isSameOccurrence(reported, interval))
+      .map(reported => reported.activity);
 
-    knownIntervals.push(interval);
-    if (isFresh(interval.endMs, context)) {
-      events.push({kind: 'workoutEnded', workout});
+    if (!earlierActivities.includes(workout.value)) {
+      events.push({kind: 'workoutEnded', workout, earlierActivities});
+      reportedWorkouts.push({...interval, activity: workout.value});
     }
   }
 
-  const workoutIntervals = knownIntervals
-    .filter(({endMs}) => context.hubNowMs - endMs <= EVENT_RETENTION_MS)
-    .sort((left, right) => left.endMs - right.endMs)
-    .slice(-MAX_INTERVAL_COUNT);
-
-  return {events, workoutIntervals};
+  events.sort(
+    (left, right) =>
+      Date.parse(left.workout.end) - Date.parse(right.workout.end),
+  );
+  return {events, reportedWorkouts: reportedWorkouts.slice(-MAX_WORKOUT_COUNT)};
 }

@@ -87,9 +87,11 @@ export const ACTIVITY_TRIGGERS = [
       distanceKm: workout.details.distanceKm ?? 0,
       time: localizer.formatTimestamp(workout.end, 'time'),
     }),
-    matchesFlow: ({workout}, flowArguments) =>
-      [ANY_OPTION_ID, workout.value].includes(
-        flowArguments.getAutocompleteId('activity'),
-      ),
+    matchesFlow({workout, earlierActivities}, flowArguments) {
+      const activity = flowArguments.getAutocompleteId('activity');
+      return activity === ANY_OPTION_ID
+        ? earlierActivities.length === 0
+        : activity === workout.value;
+    },
   }),
 ];

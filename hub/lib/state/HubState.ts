@@ -49,7 +49,9 @@ const hubStateSchema = v.object({
   /** The highest value of each daily total, by local date and then metric id. */
   dailyPeaks: numberTableSchema,
   heartRatePoints: v.array(v.object({value: v.number(), timeMs: v.number()})),
-  workoutIntervals: v.array(v.object({startMs: v.number(), endMs: v.number()})),
+  reportedWorkouts: v.array(
+    v.object({startMs: v.number(), endMs: v.number(), activity: v.string()}),
+  ),
   wakeUps: v.array(
     v.pick(sleepSummarySchema, ['bedtime', 'wakeTime', 'asleepMinutes']),
   ),
@@ -74,7 +76,7 @@ export function createEmptyState(): HubState {
     deletedRecords: {},
     dailyPeaks: {},
     heartRatePoints: [],
-    workoutIntervals: [],
+    reportedWorkouts: [],
     wakeUps: [],
   };
 }

@@ -3,11 +3,9 @@ import {
   formatTimestamp,
   getLocalDate,
   getUtcOffsetMinutes,
+  MAX_CLOCK_SKEW_MS,
 } from '../../protocol/timestamps';
 import type {LastSync} from './HubState';
-
-/** The largest difference between two devices' clocks that is not a delay or a wrong date. */
-export const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 /** The present in the phone's time zone. The hub's process runs in UTC. */
 export interface PhoneTime {

@@ -1,5 +1,6 @@
 import {MINUTE_MS} from '../../protocol/durations';
 import type {SyncPayload} from '../../protocol/payload';
+import {MAX_CLOCK_SKEW_MS} from '../../protocol/timestamps';
 import {updateDeletedRecords} from '../events/deletedRecords';
 import {detectHeartRateEvents} from '../events/detectHeartRateEvents';
 import {getSilenceHours} from '../events/detectSilence';
@@ -9,7 +10,7 @@ import {detectWorkoutEvents} from '../events/detectWorkoutEvents';
 import {MAX_EVENT_AGE_MINUTES, type EventContext} from '../events/EventContext';
 import type {HubEvent, StateTransition} from '../events/HubEvent';
 import type {HubState, LastSync} from '../state/HubState';
-import {getPhoneTime, MAX_CLOCK_SKEW_MS} from '../state/phoneTime';
+import {getPhoneTime} from '../state/phoneTime';
 import {clearTypes} from './clearTypes';
 import {SyncError} from './SyncError';
 import {updateRecords} from './updateRecords';
@@ -98,7 +99,7 @@ export function applySyncPayload(
       deletedRecords: updateDeletedRecords(currentRecords, context),
       dailyPeaks: values.dailyPeaks,
       heartRatePoints: heartRate.heartRatePoints,
-      workoutIntervals: workouts.workoutIntervals,
+      reportedWorkouts: workouts.reportedWorkouts,
       wakeUps: sleep.wakeUps,
     },
     events: [sync, sleep, heartRate, workouts, values].flatMap(

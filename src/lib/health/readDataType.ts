@@ -1,13 +1,14 @@
 import type {DataType} from '../../../protocol/catalog';
+import {MAX_CLOCK_SKEW_MS} from '../../../protocol/timestamps';
 import type {ReadContext, ReadPosition, SampleChanges} from './ReadContext';
-import {readActivityRings} from './readers/readActivityRings';
-import {readDailyValues} from './readers/readDailyValues';
-import {readHeartRate} from './readers/readHeartRate';
 import {
   readLatestCategory,
   readLatestQuantity,
   readOngoingState,
 } from './readers/latestSampleReaders';
+import {readActivityRings} from './readers/readActivityRings';
+import {readDailyValues} from './readers/readDailyValues';
+import {readHeartRate} from './readers/readHeartRate';
 import {readSleep} from './readers/readSleep';
 import {readWorkouts} from './readers/readWorkouts';
 import {queryChangesSinceAnchor, queryLatestSample} from './sampleQueries';
@@ -45,13 +46,24 @@ async function readValues(
   }
 }
 
+/**
+ * Returns the instant from which a sample does not count yet. An entry for a whole day can be dated
+ * later today, but a heart rate from a fast clock would hide every real one until its time.
+ */
+function getSampleCutoffMs(context: ReadContext, dataType: DataType): number {
+  return dataType.reader === 'heartRate'
+    ? context.nowMs + MAX_CLOCK_SKEW_MS
+    : context.today.endMs;
+}
+
 /** Reads what the hub needs to know of one type. Returns null if nothing changed. */
 export async function readDataType(
   context: ReadContext,
   dataType: DataType,
   position: ReadPosition,
 ): Promise<TypeReading | null> {
-  const {healthSource, today} = context;
+  const {healthSource} = context;
+  const sampleCutoffMs = getSampleCutoffMs(context, dataType);
 
   if (dataType.reader === 'activityRings') {
     return readActivityRings(context, dataType, position);
@@ -60,7 +72,7 @@ export async function readDataType(
   // Access that is granted later can reveal samples from before the anchored query's lower bound.
   if (
     position.anchor === null &&
-    !(await queryLatestSample(healthSource, dataType, today.endMs))
+    !(await queryLatestSample(healthSource, dataType, sampleCutoffMs))
   ) {
     return createNoDataReading(dataType.typeId);
   }
@@ -78,7 +90,7 @@ export async function readDataType(
   const latestSample = await queryLatestSample(
     healthSource,
     dataType,
-    today.endMs,
+    sampleCutoffMs,
   );
   if (!latestSample) {
     return createNoDataReading(dataType.typeId);

@@ -29,6 +29,38 @@ it('fires once for one workout from two sources', async () => {
   expect(hub.getFiredTriggerIds()).toEqual(['workout_ended']);
 });
 
+describe('a run that a second source saves as another activity', () => {
+  const COPY = createWorkout('other', '10:01', '10:29');
+
+  it('starts "any workout" once, with the longer record', async () => {
+    const hub = await startTestHub();
+
+    await hub.sendValues('10:35', COPY, RUN);
+
+    expect(hub.getFiredTokens()).toMatchObject([{activity: 'Running'}]);
+  });
+
+  it('starts the Flow for running although the copy arrives first', async () => {
+    const hub = await startHubWithFlow('workout_ended', {
+      activity: {id: 'running'},
+    });
+
+    await hub.sendValues('10:30', COPY);
+    await hub.sendValues('10:35', RUN);
+
+    expect(hub.getFiredTokens()).toMatchObject([{activity: 'Running'}]);
+  });
+});
+
+it('fires for a long workout whose first hour a second source also saved', async () => {
+  const hub = await startTestHub();
+
+  await hub.sendValues('10:45', createWorkout('walking', '08:05', '09:00'));
+  await hub.sendValues('11:02', createWorkout('hiking', '08:00', '11:00'));
+
+  expect(hub.getFiredTokens()).toMatchObject([{activity: 'Hiking'}]);
+});
+
 it('fires for each of two consecutive workouts in one request', async () => {
   const hub = await startTestHub();
 

@@ -70,6 +70,24 @@ it('does not fire for an old event that newly granted access reveals', async () 
   expect(hub.getFiredTokens()).toEqual([]);
 });
 
+it('does not report the deletion of a fall as an update', async () => {
+  const {hub, addSample, deleteSample, runSyncAt} = await startPhoneAndHub(
+    'numberOfTimesFallen',
+    {
+      triggerId: 'value_updated',
+      argumentValues: {metric: {id: 'numberOfTimesFallen'}},
+    },
+  );
+  addSample(createSample(1, '2026-06-01T12:00'));
+  const fall = addSample(createSample(1, '2027-01-09T09:00'));
+  await runSyncAt('2027-01-09T09:05');
+
+  deleteSample(fall);
+  await runSyncAt('2027-01-09T09:30');
+
+  expect(hub.getFiredTokens()).toMatchObject([{value: 1}]);
+});
+
 it('does not call the count of 0 after midnight a recent event', async () => {
   const {hub, addSample, runSyncAt} = await startPhoneAndHub(
     'numberOfTimesFallen',

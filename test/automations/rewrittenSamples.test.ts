@@ -66,6 +66,25 @@ it('does not report a night again that a tracker deletes and saves unchanged', a
   expect(hub.getFiredTokens()).toMatchObject([{wakeTime: '06:30'}]);
 });
 
+it('reports a night that a tracker shortens at both ends', async () => {
+  const {hub, addSample, deleteSample, runSyncAt} = await startPhoneAndHub(
+    'sleep',
+    {triggerId: 'value_updated', argumentValues: {metric: {id: 'sleep'}}},
+  );
+  const night = addSample(
+    createRawSleepSample('core', '2027-01-08T23:00', '2027-01-09T06:30'),
+  );
+  await runSyncAt('2027-01-09T06:35');
+
+  deleteSample(night);
+  addSample(
+    createRawSleepSample('core', '2027-01-08T23:20', '2027-01-09T05:50'),
+  );
+  await runSyncAt('2027-01-09T06:50');
+
+  expect(hub.getFiredTokens()).toMatchObject([{value: 390}]);
+});
+
 it("keeps the week's nights while a tracker rewrites the only recent one", async () => {
   const {hub, addSample, deleteSample, runSyncAt} =
     await startPhoneAndHub('sleep');

@@ -19,13 +19,10 @@ function isUpdate(metric: Metric, {previous, current}: RecordChange): boolean {
     return true;
   }
 
-  if (!isDailyRecord(current) && current.start !== previous.start) {
+  if (!isDailyRecord(current) && !isSameMeasurement(previous, current)) {
     const elapsedMs = Date.parse(current.end) - Date.parse(previous.end);
-    if (elapsedMs < 0) {
-      return false;
-    }
-    if (elapsedMs > 0 && !isSameMeasurement(previous, current)) {
-      return true;
+    if (elapsedMs !== 0) {
+      return elapsedMs > 0;
     }
   }
 

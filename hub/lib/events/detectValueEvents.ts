@@ -71,7 +71,12 @@ function findChange(
     return hasNewSample ? {previous: replaced, current} : null;
   }
 
-  return {previous: getRecordOnDate(replaced, time.today), current};
+  // A Flow that alerts on each update of a count must not start when an incident is deleted.
+  const previous = getRecordOnDate(replaced, time.today);
+  const isIncidentDeleted =
+    isIncidentCount(current) && previous && current.value < previous.value;
+
+  return isIncidentDeleted ? null : {previous, current};
 }
 
 /** Compares each of a request's records with the one that it replaces. */

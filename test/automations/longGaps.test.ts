@@ -23,6 +23,21 @@ describe('history', () => {
     expect(hub.getHistory('activityRings').slice(-2)).toEqual([3, 0]);
   });
 
+  it('has the rings that the Watch saved after the first sync of the next day', async () => {
+    const {hub, healthSource, runSyncAt} =
+      await startPhoneAndHub('activityRings');
+    healthSource.setActivitySummary(createActivitySummary('2027-01-08'));
+    await runSyncAt('2027-01-08T22:00');
+    await runSyncAt('2027-01-09T00:05');
+
+    healthSource.setActivitySummary(
+      createActivitySummary('2027-01-08', {standHours: {value: 12, goal: 12}}),
+    );
+    await runSyncAt('2027-01-10T00:05');
+
+    expect(hub.getHistory('activityRings').slice(-3)).toEqual([2, 0, 0]);
+  });
+
   it('has the rings of the days without a sync', async () => {
     const {hub, healthSource, runSyncAt} =
       await startPhoneAndHub('activityRings');

@@ -1,8 +1,40 @@
+import {isSameMeasurement} from '../events/deletedRecords';
 import {readNumber, type Metric} from '../metrics/Metric';
 import {getRecordDate, isDailyRecord} from './dailyRecords';
 import type {HealthRecord, HubState} from './HubState';
 
 export const HISTORY_DAY_COUNT = 7;
+
+/** A time zone change can move a sample to another date, and more sleep can move a night. */
+function isReplacement(record: HealthRecord, previous: HealthRecord): boolean {
+  return record.type === 'sleep'
+    ? isSameMeasurement(previous, record)
+    : Date.parse(previous.end) === Date.parse(record.end);
+}
+
+/** Removes the values of the samples that `samples` show to be deleted or moved. */
+function removeOutdatedValues(
+  valuesByDate: Map<string, number>,
+  samples: readonly HealthRecord[],
+  previous: HealthRecord | undefined,
+): void {
+  // A request has every night since its first. Of another type, it ends with the latest sample.
+  const boundary = samples[0]?.type === 'sleep' ? samples[0] : samples.at(-1);
+  if (!boundary) {
+    return;
+  }
+
+  const boundaryDate = getRecordDate(boundary);
+  for (const date of valuesByDate.keys()) {
+    if (date > boundaryDate) {
+      valuesByDate.delete(date);
+    }
+  }
+
+  if (previous && samples.some(sample => isReplacement(sample, previous))) {
+    valuesByDate.delete(getRecordDate(previous));
+  }
+}
 
 /** Returns the history of `metric` after `records`, which are of its type and in time order. */
 export function mergeHistory(
@@ -12,22 +44,11 @@ export function mergeHistory(
   today: string,
 ): Record<string, number> {
   const valuesByDate = new Map(Object.entries(state.history[metric.id] ?? {}));
-  const previousRecord = state.records[metric.typeId];
-  let lastDate = today;
+  const samples = records.filter(record => !isDailyRecord(record));
+  removeOutdatedValues(valuesByDate, samples, state.records[metric.typeId]);
 
   for (const record of records) {
     const date = getRecordDate(record);
-
-    if (!isDailyRecord(record)) {
-      // The last record is the health store's latest sample, so anything after it was deleted.
-      lastDate = date;
-
-      // A time zone change can move the same sample to another date.
-      if (previousRecord && hasSameEnd(previousRecord, record)) {
-        valuesByDate.delete(getRecordDate(previousRecord));
-      }
-    }
-
     const value = readNumber(metric, record);
     if (value === null) {
       valuesByDate.delete(date);
@@ -38,12 +59,8 @@ export function mergeHistory(
 
   return Object.fromEntries(
     [...valuesByDate]
-      .filter(([date]) => date <= lastDate)
+      .filter(([date]) => date <= today)
       .sort(([left], [right]) => (left < right ? -1 : 1))
       .slice(-HISTORY_DAY_COUNT),
   );
-}
-
-function hasSameEnd(left: HealthRecord, right: HealthRecord): boolean {
-  return Date.parse(left.end) === Date.parse(right.end);
 }

@@ -66,6 +66,21 @@ function isSameProgress(
   );
 }
 
+/**
+ * Returns the past days whose final rings the hub may lack: those since the date of `sentValue`, and
+ * the one before it, which the Watch can have completed after midnight. It is empty while that date lasts.
+ */
+function findDaysToResend(
+  recentDays: LocalDay[],
+  sentValue: SyncValue,
+): LocalDay[] {
+  const pastDays = recentDays.slice(0, -1);
+  const sentDate = getLocalDate(sentValue.start);
+  const sentIndex = pastDays.findIndex(day => day.date >= sentDate);
+
+  return sentIndex === -1 ? [] : pastDays.slice(Math.max(0, sentIndex - 1));
+}
+
 /** Activity summaries have no anchor, so a change is found by comparison. Returns null if there is none. */
 export async function readActivityRings(
   {healthSource, nowMs, today, recentDays}: ReadContext,
@@ -89,10 +104,7 @@ export async function readActivityRings(
     return null;
   }
 
-  // The hub's history lacks the final rings of each date since the last delivered value.
-  const lastSentDate = getLocalDate((previousValue ?? value).start);
-  const pastValues = recentDays
-    .filter(day => day !== today && day.date >= lastSentDate)
+  const pastValues = findDaysToResend(recentDays, previousValue ?? value)
     .flatMap(day =>
       summaries
         .filter(summary => summary.date === day.date)

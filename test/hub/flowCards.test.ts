@@ -88,6 +88,14 @@ describe('get a value', () => {
     });
   });
 
+  it('tells a shared value that was not recorded from one that is not shared', async () => {
+    await hub.sendValues('12:00', createWorkout('yoga', '11:00', '11:45'));
+
+    expect(() =>
+      hub.runCard('get_value', {metric: {id: 'workout_distanceKm'}}),
+    ).toThrow('Workout distance: Not recorded');
+  });
+
   it('names a value that is missing', () => {
     expect(() => hub.runCard('get_value', {metric: UNSHARED})).toThrow(
       'Homey has no value for Weight.',

@@ -1,6 +1,7 @@
 import {createWidgetModel} from '../../hub/lib/widgets/createWidgetModel';
 import {WIDGET_IDS} from '../../hub/lib/widgets/widgetSettings';
 import {
+  createDailyValue,
   createHeartRate,
   createRings,
   createSleep,
@@ -87,6 +88,16 @@ it('offers each device in its settings', () => {
     hub.services.platform.settingListeners.get('sleep.device');
 
   expect(listDevices('', null)).toEqual([{id: 'first', name: 'First person'}]);
+});
+
+it("keeps a daily maximum in the overview before the day's first sample", async () => {
+  await hub.sendValues('12:00', createDailyValue('uvExposure', 6, '11:00'));
+
+  await hub.advanceClockTo('2027-01-10T07:00');
+
+  expect(getModel('overview').content.rows).toMatchObject([
+    {caption: 'Not recorded', quantities: [{amount: '–'}]},
+  ]);
 });
 
 describe('overview', () => {

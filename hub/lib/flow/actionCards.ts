@@ -12,7 +12,10 @@ export const ACTION_CARDS: readonly ActionCard[] = [
       const reading = snapshot.getReading(metric);
       if (!reading) {
         const name = metric.getTitle(localizer);
-        throw new Error(localizer.translate('flow.noValue', {name}));
+        const key = snapshot.isShared(metric)
+          ? 'flow.notRecorded'
+          : 'flow.noValue';
+        throw new Error(localizer.translate(key, {name}));
       }
 
       return {

@@ -52,6 +52,13 @@ export class HealthSnapshot {
     return {value, ageMs: this.getAgeMs(record.end)};
   }
 
+  /** True also without a reading: a daily average has none until today's first sample. */
+  isShared(metric: Metric): boolean {
+    return (
+      metric.typeId in this.state.records || metric.id in this.state.history
+    );
+  }
+
   getAgeMs(timestamp: string): number {
     return Math.max(0, this.time.nowMs - Date.parse(timestamp));
   }

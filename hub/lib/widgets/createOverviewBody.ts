@@ -1,10 +1,9 @@
-import {formatMetricValue} from '../metrics/formatMetricValue';
 import {createHeading} from './createHeading';
 import {createNoDataContent} from './createNoDataContent';
-import {formatReadingAge} from './formatReadingAge';
+import {createValueSummary} from './createValueSummary';
 import {getShownMetrics} from './getShownMetrics';
 import type {WidgetContext} from './WidgetContext';
-import type {OverviewRow, WidgetBody} from './WidgetModel';
+import type {WidgetBody} from './WidgetModel';
 import {METRIC_SETTING_IDS} from './widgetSettings';
 
 const ACCENT_COLOR = '#0091FF';
@@ -14,20 +13,11 @@ export function createOverviewBody(context: WidgetContext): WidgetBody {
 
   const rows = getShownMetrics(context)
     .slice(0, METRIC_SETTING_IDS.overview.length)
-    .flatMap((metric): OverviewRow[] => {
-      const reading = snapshot.getReading(metric);
-      if (!reading) {
-        return [];
-      }
-
-      return [
-        {
-          ...createHeading(metric, localizer),
-          caption: formatReadingAge(metric, reading, localizer),
-          quantities: formatMetricValue(metric, reading.value, localizer),
-        },
-      ];
-    });
+    .filter(metric => snapshot.isShared(metric))
+    .map(metric => ({
+      ...createHeading(metric, localizer),
+      ...createValueSummary(metric, context),
+    }));
 
   return {
     heading: {

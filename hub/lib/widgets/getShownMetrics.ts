@@ -10,7 +10,7 @@ const PREFERRED_METRICS = [
   'workout',
 ].map(getMetric);
 
-/** Returns the user's choice or, without one, each type's main metric that has a value. */
+/** Returns the user's choice or, without one, each shared type's main metric. */
 export function getShownMetrics({
   snapshot,
   selectedMetrics,
@@ -20,6 +20,6 @@ export function getShownMetrics({
   }
 
   return [...new Set([...PREFERRED_METRICS, ...METRICS])].filter(
-    metric => metric.id === metric.typeId && snapshot.getReading(metric),
+    metric => metric.id === metric.typeId && snapshot.isShared(metric),
   );
 }

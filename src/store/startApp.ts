@@ -1,6 +1,7 @@
 import type {AppServices} from '../lib/services/AppServices';
 import {createAppStore, type AppStore} from './createAppStore';
 import {handleAppStateChange} from './thunks/handleAppStateChange';
+import {handleHealthDelivery} from './thunks/handleHealthDelivery';
 import {loadApp} from './thunks/loadApp';
 import {startBackgroundTriggers} from './triggers/startBackgroundTriggers';
 import {startForegroundTriggers} from './triggers/startForegroundTriggers';
@@ -29,7 +30,13 @@ export function startApp(services: AppServices): AppRuntime {
   services.appState.subscribe(
     () => void store.dispatch(handleAppStateChange()),
   );
-  void store.dispatch(loadApp());
+
+  // A delivery stays pending until there is a subscriber, so none arrives during the first load.
+  void store.dispatch(loadApp()).then(() => {
+    services.healthSource.subscribeToDeliveries(() =>
+      store.dispatch(handleHealthDelivery()),
+    );
+  });
 
   return {store, services};
 }

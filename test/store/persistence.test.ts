@@ -2,6 +2,7 @@ import {intervalChanged} from '../../src/store/slices/configSlice';
 import {loadApp} from '../../src/store/thunks/loadApp';
 import {requestSync} from '../../src/store/thunks/requestSync';
 import {flushPromises} from '../fakes/FakeClock';
+import {createSample} from '../support/samples';
 import {
   launchConnectedApp,
   relaunchApp,
@@ -95,6 +96,18 @@ describe('reading the stored state', () => {
     await flushPromises();
 
     expect(relaunchedApp.store.getState()).toEqual(app.store.getState());
+  });
+
+  it('is repeated after a failed read when Health reports new data', async () => {
+    const app = await launchConnectedApp(['heartRate']);
+    app.storage.isReadable = false;
+    const {healthSource, hubClient} = await relaunchApp(app);
+    app.storage.isReadable = true;
+
+    healthSource.addSample('heartRate', createSample(72, '2027-01-09T09:28'));
+    await healthSource.fireObserver('heartRate');
+
+    expect(hubClient.payloads).toMatchObject([{values: [{value: 72}]}]);
   });
 });
 

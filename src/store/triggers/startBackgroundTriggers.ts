@@ -1,5 +1,4 @@
 import type {AppServices} from '../../lib/services/AppServices';
-import type {SyncTrigger} from '../../lib/sync/SyncAttempt';
 import type {AppStore} from '../createAppStore';
 import {
   selectActiveIntervalMinutes,
@@ -18,17 +17,15 @@ export function startBackgroundTriggers(
   store: AppStore,
   {backgroundScheduler, healthSource}: AppServices,
 ): void {
-  async function runTriggeredSync(trigger: SyncTrigger): Promise<void> {
-    await store.dispatch(requestSync(trigger));
+  async function runIntervalSync(): Promise<void> {
+    await store.dispatch(requestSync('interval'));
   }
 
   watchState(store, selectActiveIntervalMinutes, intervalMinutes => {
     const registration =
       intervalMinutes === null
         ? backgroundScheduler.cancelTask()
-        : backgroundScheduler.scheduleTask(intervalMinutes, () =>
-            runTriggeredSync('interval'),
-          );
+        : backgroundScheduler.scheduleTask(intervalMinutes, runIntervalSync);
     registration.catch(logRegistrationError);
   });
 
@@ -37,6 +34,4 @@ export function startBackgroundTriggers(
       .setObservedIdentifiers(identifiers)
       .catch(logRegistrationError);
   });
-
-  healthSource.subscribeToDeliveries(() => runTriggeredSync('live'));
 }

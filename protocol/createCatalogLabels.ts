@@ -17,9 +17,15 @@ export interface CatalogLabels {
   getValueName(typeId: TypeId, value: string): string;
 }
 
+/** The phone's polyfill passes these to `NumberFormat`, and misreads a number such as "1,003". */
+const PLURAL_OPTIONS: Intl.NumberFormatOptions = {useGrouping: false};
+
 export function createCatalogLabels(language: Language): CatalogLabels {
   const names = loadCatalogNames(language);
-  const pluralRules = new Intl.PluralRules(getLanguageTag(language));
+  const pluralRules = new Intl.PluralRules(
+    getLanguageTag(language),
+    PLURAL_OPTIONS,
+  );
   const activityNames = new Map(Object.entries(names.workoutActivities));
   const categoryValueNames = new Map(Object.entries(names.categoryValues));
 

@@ -56,6 +56,18 @@ describe('sync URLs', () => {
     expect(endpoint.getUrls()).toMatchObject([{kind: 'directUrl'}]);
   });
 
+  it('omit a revoked one whose replacement is unavailable', async () => {
+    jest.spyOn(hub.services, 'logError').mockImplementation();
+    jest
+      .spyOn(hub.services, 'getHomeyId')
+      .mockRejectedValue(new Error('Offline'));
+    const {endpoint} = hub.healthDevice;
+
+    await endpoint.replaceToken();
+
+    expect(endpoint.getUrls()).toMatchObject([{kind: 'directUrl'}]);
+  });
+
   it('cannot be edited', () => {
     expect(() =>
       hub.healthDevice.endpoint.assertUrlsUnchanged(['remoteUrl']),

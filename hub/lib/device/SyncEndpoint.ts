@@ -44,6 +44,12 @@ export class SyncEndpoint {
       const token = createSyncToken();
       await this.device.setStoreValue(STORE_KEYS.syncToken, token);
       this.token = token;
+
+      // A URL that the refresh fails to resolve must not keep the revoked token.
+      await this.device.setSettings({
+        [SETTING_IDS.remoteUrl]: '',
+        [SETTING_IDS.directUrl]: '',
+      });
     });
 
     await this.refreshUrls();
